@@ -1,0 +1,29 @@
+import { parseHttpUrl, parseUrl } from './parseUrl';
+
+describe('parseUrl', () => {
+  it.each([
+    ['https://BÜCHER.de/a', 'https://xn--bcher-kva.de/a'],
+    ['https://b%C3%BCcher.de:8443/', 'https://xn--bcher-kva.de:8443/'],
+    ['https://faß.de/', 'https://xn--fa-hia.de/'],
+    ['https://１２７.１/', 'https://127.0.0.1/'],
+  ])('maps the host of %s with IDNA', (input, expectedUrl) => {
+    expect(parseUrl(input).href).toBe(expectedUrl);
+  });
+
+  it.each(['https://a.io／b.io', 'https://a.io＠b.io', 'https://\u00ad/', 'https://a.９９９/'])(
+    'rejects %s, whose host is invalid after IDNA mapping',
+    (input) => {
+      expect(parseUrl(input)).toBeNull();
+    },
+  );
+
+  it('resolves a relative reference against the base URL', () => {
+    expect(parseUrl('../c', 'https://a.example/a/b/').href).toBe('https://a.example/a/c');
+  });
+});
+
+describe('parseHttpUrl', () => {
+  it('rejects a valid URL with another scheme', () => {
+    expect(parseHttpUrl('mailto:name@example.com')).toBeNull();
+  });
+});

@@ -1,0 +1,54 @@
+import { toASCII } from 'tr46';
+import { URL } from 'whatwg-url-minimum';
+
+/** The read-only components of a WHATWG URL. */
+export type ParsedUrl = Readonly<
+  Pick<
+    URL,
+    | 'href'
+    | 'origin'
+    | 'protocol'
+    | 'username'
+    | 'password'
+    | 'host'
+    | 'hostname'
+    | 'port'
+    | 'pathname'
+    | 'search'
+    | 'hash'
+  >
+>;
+
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
+const FORBIDDEN_HOST_CHARACTER = /[^!-~]|[#%/:<>?@[\\\]^|]/;
+const IDNA_OPTIONS = { checkBidi: true, checkJoiners: true };
+
+export function isHttpUrl(url: ParsedUrl): boolean {
+  return url.protocol === 'https:' || url.protocol === 'http:';
+}
+
+/**
+ * Parses `input` against `baseUrl` as a browser does, or returns null if it is invalid. The host of
+ * an http or https URL is converted to punycode, which the underlying parser omits.
+ */
+export function parseUrl(input: string, baseUrl?: string): ParsedUrl | null {
+  const url = URL.parse(input, baseUrl);
+  if (url === null || !isHttpUrl(url) || !NON_ASCII_CHARACTER.test(url.hostname)) {
+    return url;
+  }
+
+  // IDNA mapping can produce a delimiter: "a.io／b.io" maps to "a.io/b.io".
+  const asciiHostname = toASCII(url.hostname, IDNA_OPTIONS);
+  if (!asciiHostname || FORBIDDEN_HOST_CHARACTER.test(asciiHostname)) {
+    return null;
+  }
+  // The setter parses the host again, and keeps the previous value if the new one is invalid.
+  url.hostname = asciiHostname;
+  return NON_ASCII_CHARACTER.test(url.hostname) ? null : url;
+}
+
+/** Like `parseUrl`, but returns null unless the scheme is http or https. */
+export function parseHttpUrl(input: string, baseUrl?: string): ParsedUrl | null {
+  const url = parseUrl(input, baseUrl);
+  return url !== null && isHttpUrl(url) ? url : null;
+}
