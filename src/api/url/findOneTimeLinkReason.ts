@@ -1,0 +1,101 @@
+import { isUnsubscribeUrl } from './isUnsubscribeUrl';
+import { parseRoute, type Route } from './parseRoute';
+import type { ParsedUrl } from './parseUrl';
+import type { PauseReason } from './pauseReasons';
+
+type OneTimeLinkReason = Exclude<PauseReason, 'local_address'>;
+
+/** Matched against a route's names. The first match wins: "/auth/verify?type=recovery" is a reset. */
+const PURPOSE_RULES: { reason: OneTimeLinkReason; pattern: RegExp }[] = [
+  {
+    reason: 'password_reset_link',
+    pattern:
+      /\b(?:reset|recover|recovery|rp)\b|(?:reset|forgot|lost|change|\bset|new) ?(?:pass|pw)|(?:password|pwd?) ?(?:reset|recover|change|edit)/,
+  },
+  {
+    reason: 'sign_in_link',
+    pattern: /\bmagic(?:links?|login)?\b|passwordless|\botp\b|\bone ?time\b/,
+  },
+  {
+    reason: 'email_confirmation_link',
+    pattern:
+      /(?:confirm|verify|validate|activate) ?(?:e ?mail|account|user)|(?:mail|account) ?(?:confirm|verif|validat|activat|change)/,
+  },
+  { reason: 'sign_in_link', pattern: /\b(?:auto|email)?(?:log|sign) ?[io]n(?:\b|with|link)/ },
+  {
+    reason: 'email_confirmation_link',
+    pattern:
+      /\b(?:confirm(?:ation)?|verify|verifications?|activat(?:e|ion)|unlock|invite|invitations?|sign ?up|opt ?in)\b/,
+  },
+  { reason: 'sign_in_link', pattern: /\b(?:auth|authenticate|callback|sso|oob code)\b/ },
+];
+
+/** Services whose links name no purpose or no secret. Matched against the host and path. */
+const SERVICE_RULES: { reason: OneTimeLinkReason; pattern: RegExp }[] = [
+  { reason: 'sign_in_link', pattern: /^(?:[^/]*\.)?slack\.com\/z-(?:app-)?\d/ },
+  {
+    reason: 'email_confirmation_link',
+    pattern: /^[^/]*\.okta(?:preview|-emea)?\.com\/(?:welcome|tokens)\/[^/]/,
+  },
+  { reason: 'email_confirmation_link', pattern: /^[^/]*\.list-manage\.com\/subscribe\/confirm$/ },
+];
+
+const SECRET_PARAM_NAME =
+  /token(?: hash)?$|^(?:(?:oob|otp|auth|login|magic|reset|verify|verification|confirm|confirmation|activation) ?)?(?:code|key|ticket|hash|secret)$|^(?:otp|jwt|password|signature)$/;
+// Tokens of reusable pages: form protection, pagination and API access.
+const REUSABLE_TOKEN_NAME = /csrf|xsrf|authenticity|request ?verification|page|continuation|access/;
+// These hold a secret only if their value is shaped like one.
+const AMBIGUOUS_PARAM_NAME = /^(?:t|k|c|h|id|uid|uuid|guid|sig)$/;
+const NON_ACCOUNT_TERM = /\b(?:order|checkout|booking) confirmation\b|\bcertificates?\b/;
+const MAX_ROUTE_WORD_COUNT = 3;
+const MIN_TOKEN_LENGTH = 6;
+
+/** Distinguishes "abc123" and "kQzPwRtY" from "oauth2", "forgotPassword" and "top-10-tips-2024". */
+function isTokenShaped(text: string): boolean {
+  const isRandom = (part: string) =>
+    /\d{6}|[a-z]\d{3}|\d[a-z]+\d|\d{3}[a-z]/i.test(part) ||
+    /[a-z][A-Z]{1,2}[a-z]{1,2}[A-Z]/.test(part);
+  const isSlug = /-[a-z]{3,}-[a-z]{2,}(?:-|$)/.test(text);
+  return text.length >= MIN_TOKEN_LENGTH && !isSlug && text.split(/%../).some(isRandom);
+}
+
+function isSecretParam({ name, value }: Route['params'][number]): boolean {
+  if (AMBIGUOUS_PARAM_NAME.test(name)) {
+    return isTokenShaped(value);
+  }
+  return value !== '' && SECRET_PARAM_NAME.test(name) && !REUSABLE_TOKEN_NAME.test(name);
+}
+
+/** Returns the names that can say what the route's secret is for, or none if it has no secret. */
+function getPurposeNames({ segments, params, actionNames }: Route): string[] {
+  const segmentNames = segments.map(({ name }) => name);
+  const secretParamNames = params.filter(isSecretParam).map(({ name }) => name);
+  if (secretParamNames.length > 0) {
+    return [...segmentNames, ...actionNames, ...secretParamNames];
+  }
+  const tokenIndex = segments.map(({ text }) => isTokenShaped(text)).lastIndexOf(true);
+  return segmentNames.slice(0, Math.max(tokenIndex, 0));
+}
+
+/**
+ * Returns what a request for `url` may use up or trigger, or null for an ordinary link. A one-time
+ * link has both a purpose and a secret, so "/login?next=/inbox" and "/file?token=1" are ordinary.
+ */
+export function findOneTimeLinkReason(url: ParsedUrl): OneTimeLinkReason | null {
+  if (isUnsubscribeUrl(url)) {
+    return 'unsubscribe_link';
+  }
+  const hostAndPath = url.hostname + url.pathname;
+  const serviceRule = SERVICE_RULES.find(({ pattern }) => pattern.test(hostAndPath));
+  if (serviceRule !== undefined) {
+    return serviceRule.reason;
+  }
+
+  const purpose = getPurposeNames(parseRoute(url))
+    .filter((name) => name.split(' ').length <= MAX_ROUTE_WORD_COUNT)
+    .join(' ');
+  if (NON_ACCOUNT_TERM.test(purpose)) {
+    return null;
+  }
+  return PURPOSE_RULES.find(({ pattern }) => pattern.test(purpose))?.reason ?? null;
+}
