@@ -1,0 +1,104 @@
+import { MAX_URL_LENGTH, trimInvisible } from '../normalizeUrl';
+import { CJK_SENTENCE_PUNCTUATION, LINK_DELIMITERS, UNSPACED_LETTERS } from './characterRanges';
+import { findAuthority, type Authority } from './findAuthority';
+import { findPathEnd, LINK_START } from './findPathEnd';
+import { isSchemelessLink } from './isSchemelessLink';
+import { removeMarkup } from './removeMarkup';
+
+// Browsers ignore these in a host, and mail clients insert them to wrap long links.
+const ZERO_WIDTH_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
+// QR code formats whose fields can contain spaces and host names.
+const NON_LINK_PAYLOAD = /^(?:WIFI:[A-Z]:|SMSTO:|MATMSG:)/i;
+// Searching for the "." or ":" first skips the words that cannot contain a link.
+const CANDIDATE_WORD = /[.:](?=\S)(?<=(\S*))(\S*)/g;
+const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
+const CJK_PUNCTUATION = new RegExp(`[${CJK_SENTENCE_PUNCTUATION}]`);
+const UNSPACED_LETTER_OUTSIDE_PATH = new RegExp(`(?:^|\\s)[^\\s/]*[${UNSPACED_LETTERS}]`);
+const TRAILING_PUNCTUATION = '.,;:!?*|\\\u200c\u200d';
+const ENCLOSING_MARKS = `_~'"`;
+const UNDELIMITED_TEXT = new RegExp(`[^${LINK_DELIMITERS}]*`, 'y');
+const FIRST_EMBEDDED_LINK = new RegExp(`(?:=|([,;|>]|[^!-~]))${LINK_START}`, 'i');
+const ASCII_TEXT = /^[!-~]*$/;
+const AUTHORITY_TERMINATOR = /^(?:[。．｡][a-z]+)*(?:$|[/\\#]|\?.)/;
+
+function isLinkStart(word: string, authority: Authority, isWholeText: boolean): boolean {
+  const { startIndex, endIndex, hasScheme } = authority;
+  return (
+    hasScheme ||
+    isSchemelessLink({
+      authority: word.slice(startIndex, endIndex),
+      prefix: word.slice(Math.max(0, startIndex - 3), startIndex),
+      hasPath: word.charAt(endIndex) === '/',
+      isWholeText,
+    })
+  );
+}
+
+function trimTrailingPunctuation(link: string, precedingCharacter: string): string {
+  // "_" and "~" can end an identifier, so they are removed only as the second mark of a pair.
+  const closingMark = ENCLOSING_MARKS.includes(precedingCharacter) ? precedingCharacter : '';
+  const punctuation = TRAILING_PUNCTUATION + closingMark;
+  let endIndex = link.length;
+  // "|*" closes a mail merge tag, as in "?id=*|UNIQID|*".
+  while (punctuation.includes(link.charAt(endIndex - 1)) && !link.endsWith('|*', endIndex)) {
+    endIndex -= 1;
+  }
+  return link.slice(0, endIndex);
+}
+
+function findLinksInWord(word: string, hasUnspacedProse: boolean): string[] {
+  const links = [];
+  let index = 0;
+  let authority;
+  while ((authority = findAuthority(word, index)) !== null) {
+    index = authority.endIndex;
+    if (!isLinkStart(word, authority, false)) {
+      continue;
+    }
+    const { startIndex } = authority;
+    index = findPathEnd(word, index, hasUnspacedProse);
+    const link = trimTrailingPunctuation(
+      word.slice(startIndex, index),
+      word.charAt(startIndex - 1),
+    );
+    links.push(link);
+    if (link.length > MAX_URL_LENGTH) {
+      // The unmatched rest of the link can contain another, which must not be returned instead.
+      UNDELIMITED_TEXT.lastIndex = index;
+      UNDELIMITED_TEXT.test(word);
+      index = UNDELIMITED_TEXT.lastIndex;
+    }
+  }
+  return links;
+}
+
+function isSingleLink(text: string): boolean {
+  const authority = /\s/.test(text) ? null : findAuthority(text, 0);
+  if (authority?.startIndex !== 0 || !isLinkStart(text, authority, true)) {
+    return false;
+  }
+  const path = text.slice(authority.endIndex);
+  const isList = FIRST_EMBEDDED_LINK.exec(path)?.[1] !== undefined;
+  const isCjkSentence =
+    CJK_PUNCTUATION.test(path) &&
+    ASCII_TEXT.test(text.slice(0, findPathEnd(text, authority.endIndex, true)));
+  return AUTHORITY_TERMINATOR.test(path) && !isList && !isCjkSentence;
+}
+
+/** Returns the links in `input` as they are written, neither validated nor limited in length. */
+export function findLinks(input: string): string[] {
+  const text = trimInvisible(input).replace(ZERO_WIDTH_CHARACTERS, '');
+  if (NON_LINK_PAYLOAD.test(text)) {
+    return [];
+  }
+  if (isSingleLink(text)) {
+    return [text];
+  }
+
+  const hasUnspacedProse =
+    UNSPACED_LETTER.test(text) &&
+    (CJK_PUNCTUATION.test(text) || UNSPACED_LETTER_OUTSIDE_PATH.test(text));
+  return [...removeMarkup(text).matchAll(CANDIDATE_WORD)].flatMap(([, head = '', tail = '']) =>
+    findLinksInWord(head + tail, hasUnspacedProse),
+  );
+}

@@ -1,0 +1,82 @@
+import { REBuilder } from 'linkify-it';
+import { MAX_URL_LENGTH } from '../normalizeUrl';
+import { LINK_DELIMITERS, SPACED_LETTERS, SYMBOLS, UNSPACED_LETTERS } from './characterRanges';
+
+const MAX_BRACKET_DEPTH = 12;
+
+/** Pattern source for the start of a link that is recognizable inside another link's path. */
+export const LINK_START = '(?:https?://|www\\.|[a-z][\\w-]*\\.[a-z]{2,}/)';
+
+/** linkify-it's path grammar, which pairs brackets and quotes, with additional delimiters. */
+class PathPatternBuilder extends REBuilder {
+  private readonly delimiters: string;
+
+  constructor(delimiters: string) {
+    // A path that reaches `maxLength` is truncated, and has to be over the limit even so.
+    super({ maxLength: 2 * MAX_URL_LENGTH });
+    this.delimiters = delimiters;
+    const nextListItem = `(?<=[,;|])${LINK_START}`;
+    const punctuationAfterQuote = `(?<=["'])[,;:)\\]}]`;
+    this.src_ZCc = `[${delimiters}]|${nextListItem}|${punctuationAfterQuote}`;
+    this.src_ZPCc = `${this.src_ZCc}|${this.src_P}`;
+  }
+
+  /** Allows punctuation inside a word, as in "/wiki/Bose–Einstein". */
+  override get_path_extra(): RegExp {
+    return new RegExp(`[.?]+(?=[\\w/#%&=+~-])|[–’·・](?=[${SPACED_LETTERS}${UNSPACED_LETTERS}])|`);
+  }
+
+  /** The inherited pattern ends a link before a pair of over 1,000 characters or 4 levels. */
+  override nestedPairRE(open: string, close: string): string {
+    const content = `[^${this.delimiters}\\${open}\\${close}]*`;
+    let pair = `\\${open}${content}\\${close}`;
+    for (let depth = 1; depth < MAX_BRACKET_DEPTH; depth += 1) {
+      pair = `\\${open}${content}(?:${pair}${content})*\\${close}`;
+    }
+    return pair;
+  }
+}
+
+const PATH = new PathPatternBuilder(LINK_DELIMITERS + SYMBOLS);
+const PATH_BEFORE_UNSPACED_TEXT = new PathPatternBuilder(
+  LINK_DELIMITERS + SYMBOLS + UNSPACED_LETTERS,
+);
+const PATH_START = /[/?#]/y;
+// Most paths reach the end of their word without a character that the grammar has to decide on.
+const PLAIN_PATH = /[\w/?#%&=+~.-]*$/y;
+// A separator announces more path, as in "/wiki/東京". No Japanese word starts with the particle を.
+const UNSPACED_SEGMENT = new RegExp(`(?<=[/?#=&+:_-])[("]?(?!を)[${UNSPACED_LETTERS}]`, 'y');
+const OPENING_BRACKET = /[[{]/y;
+
+/** Returns the end of the match of the sticky `pattern` at `index`, or `index` if it fails. */
+function findMatchEnd(pattern: RegExp, word: string, index: number): number {
+  pattern.lastIndex = index;
+  return pattern.test(word) ? pattern.lastIndex : index;
+}
+
+function isMatchAt(pattern: RegExp, word: string, index: number): boolean {
+  return findMatchEnd(pattern, word, index) > index;
+}
+
+/**
+ * Returns the end of the path, query and fragment that start at `pathIndex` in `word`, trailing
+ * punctuation included. If `hasUnspacedProse` is true, CJK text can be the rest of the sentence.
+ */
+export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: boolean): number {
+  if (!isMatchAt(PATH_START, word, pathIndex)) {
+    return pathIndex;
+  }
+  if (isMatchAt(PLAIN_PATH, word, pathIndex)) {
+    return word.length;
+  }
+  if (hasUnspacedProse) {
+    const endIndex = findMatchEnd(PATH_BEFORE_UNSPACED_TEXT.get_path_validator(), word, pathIndex);
+    const isRootPath = endIndex === pathIndex + 1;
+    const hasMorePath =
+      isMatchAt(UNSPACED_SEGMENT, word, endIndex) || isMatchAt(OPENING_BRACKET, word, endIndex);
+    if (isRootPath || !hasMorePath) {
+      return endIndex;
+    }
+  }
+  return findMatchEnd(PATH.get_path_validator(), word, pathIndex);
+}

@@ -1,0 +1,58 @@
+import { MAX_URL_LENGTH } from '../normalizeUrl';
+import { SPACED_LETTERS } from './characterRanges';
+import { findLinks } from './findLinks';
+
+/** How likely it is that the spaces in a text are inside one link. */
+export type SpacedLinkLikelihood = 'certain' | 'likely' | 'unlikely' | 'excluded';
+
+const MAX_AMBIGUOUS_WORD_COUNT = 2;
+
+const PATH_WITH_SPACE = /^(?:https?:\/\/)?[^\s/?#]+[/?#](?!\/)\S* [^\t\r\n]*$/i;
+const QUERY_CONTINUATION = /^[^?&]*[?&][\w.[\]-]+=/;
+const FILE_EXTENSION = /\.[a-z][a-z\d]{1,4}(?:#\S*)?$/i;
+const PATH_CONTINUATION = /\w\/(?:\D|$)/;
+const SEARCH_PARAMETER = /[?&](?:q|query|search|search_query|text)=[^&]*$/i;
+const ALPHABETIC_VALUE = /=[A-Z]?[a-z]+$/;
+const PLAIN_WORDS = new RegExp(`^[${SPACED_LETTERS}][${SPACED_LETTERS} _-]*$`);
+
+function containsLink(word: string): boolean {
+  // A link after "=" is a parameter value, as in "sale&next=https://example.com".
+  const [textBeforeValue = ''] = word.split('=', 1);
+  return findLinks(textBeforeValue).length > 0;
+}
+
+function rateContinuation(link: string, words: string[]): SpacedLinkLikelihood {
+  const lastWord = words.at(-1) ?? '';
+  if (QUERY_CONTINUATION.test(lastWord) || lastWord.endsWith('}}')) {
+    return 'certain';
+  }
+  const isComplete = link.endsWith('/') || FILE_EXTENSION.test(link);
+  if (isComplete) {
+    return 'excluded';
+  }
+  if (FILE_EXTENSION.test(lastWord) || PATH_CONTINUATION.test(lastWord)) {
+    return words.length === 1 ? 'certain' : 'likely';
+  }
+  if (SEARCH_PARAMETER.test(link) || words.some((word) => QUERY_CONTINUATION.test(word))) {
+    return 'likely';
+  }
+  if (words.length > MAX_AMBIGUOUS_WORD_COUNT || !PLAIN_WORDS.test(words.join(' '))) {
+    return 'excluded';
+  }
+  return ALPHABETIC_VALUE.test(link) ? 'likely' : 'unlikely';
+}
+
+/**
+ * Rates whether the trimmed `text` is one link with spaces ("example.com/my file.pdf") as opposed to
+ * a link followed by words. The evidence is URL syntax after a space.
+ */
+export function rateSpacedLink(text: string): SpacedLinkLikelihood {
+  if (text.length > 2 * MAX_URL_LENGTH || !PATH_WITH_SPACE.test(text)) {
+    return 'excluded';
+  }
+  const [firstWord = '', ...otherWords] = text.split(/ +/);
+  const isOpenEndedLink = findLinks(firstWord)[0] === firstWord && !/[.,;:!?]$/.test(firstWord);
+  return isOpenEndedLink && !otherWords.some(containsLink)
+    ? rateContinuation(firstWord, otherWords)
+    : 'excluded';
+}
