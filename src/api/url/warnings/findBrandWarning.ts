@@ -1,0 +1,29 @@
+import type { ParsedDomain } from '../parseDomain';
+import { BRAND_DOMAINS } from './brands';
+import { findEmbeddedBrandDomain } from './findEmbeddedBrandDomain';
+import { findMentionWarning } from './findMentionWarning';
+import { parseLabel } from './parseLabel';
+import type { UrlWarning } from './urlWarning';
+
+/** The longest name that DNS can resolve. */
+export const MAX_HOSTNAME_LENGTH = 253;
+
+// Their registrants are vetted, and library proxies there put other sites' hosts in a subdomain.
+const RESTRICTED_SUFFIX = /^(?:edu|gov|mil|bank|(?:edu|gov|gob|gouv|go|ac|bank)\.[a-z]{2})$/;
+
+/** Returns the strongest sign that a host imitates a brand. Weaker signs would only repeat it. */
+export function findBrandWarning(parsedDomain: ParsedDomain): UrlWarning | null {
+  const { hostname, domain, publicSuffix: suffix } = parsedDomain;
+  if (!hostname || !domain || !suffix || hostname.length > MAX_HOSTNAME_LENGTH) {
+    return null;
+  }
+  if (BRAND_DOMAINS.has(domain) || RESTRICTED_SUFFIX.test(suffix)) {
+    return null;
+  }
+  const brandDomain = findEmbeddedBrandDomain(hostname, domain, suffix);
+  if (brandDomain !== null) {
+    return { code: 'brand_as_subdomain', severity: 'danger', brandDomain, domain };
+  }
+  const labels = hostname.slice(0, -suffix.length - 1).split('.');
+  return findMentionWarning({ hostname, domain, suffix, labels: labels.map(parseLabel) });
+}

@@ -1,0 +1,52 @@
+import { decodePercentEncoding } from '../decodePercentEncoding';
+import type { ParsedUrl } from '../parseUrl';
+import type { UrlWarning } from './urlWarning';
+
+export type DownloadHeaders = { contentType: string | null; fileName: string | null };
+
+// Windows ignores trailing dots and spaces in a file name.
+const PROGRAM_EXTENSION =
+  /.\.(?:exe|msi|msix|msixbundle|appx|appxbundle|appinstaller|scr|pif|cpl|bat|cmd|ps1|vbs|vbe|wsf|hta|lnk|jar|apk|apks|apkm|xapk|aab|ipa|mobileconfig|dmg|pkg|deb|rpm|appimage)[. ]*$/i;
+const PROGRAM_CONTENT_TYPES = new Set([
+  'application/hta',
+  'application/java-archive',
+  'application/msix',
+  'application/vnd.android.package-archive',
+  'application/vnd.debian.binary-package',
+  'application/vnd.microsoft.portable-executable',
+  'application/x-apple-aspen-config',
+  'application/x-apple-diskimage',
+  'application/x-debian-package',
+  'application/x-dosexec',
+  'application/x-executable',
+  'application/x-ms-installer',
+  'application/x-msdos-program',
+  'application/x-msdownload',
+  'application/x-msi',
+  'application/x-rpm',
+]);
+// U+202E displays "photo\u202Egpj.exe" as "photoexe.jpg".
+const CONTROL_OR_FORMAT_CHARACTER = /[\p{Cc}\p{Cf}]/gu;
+
+function getFileName({ pathname }: ParsedUrl): string {
+  return decodePercentEncoding(pathname.slice(pathname.lastIndexOf('/') + 1));
+}
+
+function isProgramContentType(contentType: string): boolean {
+  const [mediaType = ''] = contentType.split(';', 1);
+  return PROGRAM_CONTENT_TYPES.has(mediaType.trim().toLowerCase());
+}
+
+/** Judges by the response's `download` headers where they are known, or else by the path of `url`. */
+export function findProgramWarning(url: ParsedUrl, download?: DownloadHeaders): UrlWarning | null {
+  const fileName = (download?.fileName ?? getFileName(url)).replace(
+    CONTROL_OR_FORMAT_CHARACTER,
+    '',
+  );
+  if (PROGRAM_EXTENSION.test(fileName)) {
+    return { code: 'program_download', severity: 'caution', fileName };
+  }
+  return isProgramContentType(download?.contentType ?? '')
+    ? { code: 'program_download', severity: 'caution', fileName: null }
+    : null;
+}
