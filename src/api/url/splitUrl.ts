@@ -22,6 +22,11 @@ export function splitUrl(url: string): UrlParts {
   return { origin, path, search, hash };
 }
 
+/** Splits the `search` of `UrlParts` into its "key=value" pairs, without decoding. */
+export function splitSearch(search: string): string[] {
+  return search.length > 1 ? search.slice(1).split('&') : [];
+}
+
 /** Splits one "key=value" pair of a query at its first "=", without decoding. */
 export function splitPair(pair: string): { rawKey: string; rawValue: string } {
   const separatorIndex = pair.indexOf('=');
