@@ -22,7 +22,11 @@ export function createHostIndex<Rule extends { hosts: string }>(rules: Rule[]): 
 
 /** Returns the rules that match `hostname`, from the most specific pattern to the least. */
 export function findHostRules<Rule>(index: HostIndex<Rule>, hostname: string): Rule[] {
-  const labels = hostname.split('.');
-  const wildcardPatterns = labels.map((_, startIndex) => `*.${labels.slice(startIndex).join('.')}`);
-  return [hostname, ...wildcardPatterns].flatMap((pattern) => index.get(pattern) ?? []);
+  const rules = [...(index.get(hostname) ?? [])];
+  let labelIndex = 0;
+  do {
+    rules.push(...(index.get(`*.${hostname.slice(labelIndex)}`) ?? []));
+    labelIndex = hostname.indexOf('.', labelIndex) + 1;
+  } while (labelIndex > 0);
+  return rules;
 }

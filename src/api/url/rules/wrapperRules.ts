@@ -1,4 +1,4 @@
-import { GOOGLE_SUFFIXES, listHosts } from './countrySuffixes';
+import { GOOGLE_HOSTS } from './countryHosts';
 import {
   createParamDecoder,
   createPathDecoder,
@@ -20,8 +20,6 @@ type WrapperRule = {
   decodeTarget: TargetDecoder;
 };
 
-const GOOGLE_HOSTS = `${listHosts('www.google', GOOGLE_SUFFIXES)} ${listHosts('google', GOOGLE_SUFFIXES)}
-  encrypted.google.com images.google.com maps.google.com`;
 const PROOFPOINT_HOSTS = 'urldefense.com urldefense.us urldefense.proofpoint.com';
 
 /** The first rule that matches a URL's host and path applies. */
@@ -77,7 +75,7 @@ export const WRAPPER_RULES: WrapperRule[] = [
   // Search engines
   {
     name: 'Google',
-    hosts: GOOGLE_HOSTS,
+    hosts: `${GOOGLE_HOSTS} encrypted.google.com images.google.com maps.google.com`,
     path: /^\/url$/,
     // When both keys are present, "q" holds the search terms, which can themselves be a URL.
     decodeTarget: createParamDecoder('url', 'q'),

@@ -2,7 +2,7 @@ import { splitList } from './ruleIndex';
 
 // The suffixes are listed, because a brand's name under any other suffix can belong to anyone.
 
-export const GOOGLE_SUFFIXES = `
+const GOOGLE_SUFFIXES = `
   com cat ad ae al am as at az ba be bf bg bi bj bs bt by ca cd cf cg ch ci cl cm cn cv cz de dj dk
   dm dz ee es fi fm fr ga ge gg gl gm gr gy hn hr ht hu ie im iq is it je jo kg ki kz la li lk lt lu
   lv md me mg mk ml mn mu mv mw ne nl no nr nu pl pn ps pt ro rs ru rw sc se sh si sk sm sn so sr st
@@ -13,16 +13,20 @@ export const GOOGLE_SUFFIXES = `
   com.na com.ng com.ni com.np com.om com.pa com.pe com.pg com.ph com.pk com.pr com.py com.qa com.sa
   com.sb com.sg com.sl com.sv com.tj com.tr com.tw com.ua com.uy com.vc com.vn`;
 
-export const AMAZON_SUFFIXES = `
+const AMAZON_SUFFIXES = `
   com ae ca cn de eg es fr ie in it nl pl sa se sg co.jp co.uk co.za com.au com.be com.br com.mx
   com.tr`;
 
-export const EBAY_SUFFIXES =
-  'com at be ca ch de es fr ie it nl ph pl co.uk com.au com.hk com.my com.sg';
+const EBAY_SUFFIXES = 'com at be ca ch de es fr ie it nl ph pl co.uk com.au com.hk com.my com.sg';
 
-/** Returns the list of host patterns that has `prefix` under each of `suffixes`. */
-export function listHosts(prefix: string, suffixes: string): string {
-  return splitList(suffixes)
-    .map((suffix) => `${prefix}.${suffix}`)
+/** Returns the list of hosts that has each of `prefixes` under each of `suffixes`. */
+function listHosts(prefixes: string, suffixes: string): string {
+  return splitList(prefixes)
+    .flatMap((prefix) => splitList(suffixes).map((suffix) => `${prefix}.${suffix}`))
     .join(' ');
 }
+
+// Other subdomains, such as aws.amazon.com, are separate products with parameters of their own.
+export const GOOGLE_HOSTS = listHosts('google www.google', GOOGLE_SUFFIXES);
+export const AMAZON_HOSTS = listHosts('amazon www.amazon smile.amazon', AMAZON_SUFFIXES);
+export const EBAY_HOSTS = listHosts('ebay www.ebay m.ebay', EBAY_SUFFIXES);
