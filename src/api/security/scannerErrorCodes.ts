@@ -1,3 +1,5 @@
+import { getErrorCode } from '../CodedError';
+
 export const SCANNER_ERROR_CODES = [
   'invalid_key',
   'account_inactive',
@@ -15,13 +17,11 @@ export type ScannerErrorCode = (typeof SCANNER_ERROR_CODES)[number];
 
 /**
  * Classifies a rejection of `SecurityScanner`. An 'invalid_key' error with `isAccountInactive`
- * gives 'account_inactive'. A cause with no code of its own, such as DNS, gives 'connection_failed'.
+ * gives 'account_inactive', and an error with no known code gives 'connection_failed'.
  */
 export function getScannerErrorCode(error: unknown): ScannerErrorCode {
-  const { code, isAccountInactive }: { code?: unknown; isAccountInactive?: unknown } =
-    Object(error);
-  if (code === 'invalid_key' && isAccountInactive === true) {
-    return 'account_inactive';
-  }
-  return SCANNER_ERROR_CODES.find((knownCode) => knownCode === code) ?? 'connection_failed';
+  const code = getErrorCode(error, SCANNER_ERROR_CODES) ?? 'connection_failed';
+  const isAccountInactive =
+    code === 'invalid_key' && (error as { isAccountInactive?: boolean }).isAccountInactive;
+  return isAccountInactive ? 'account_inactive' : code;
 }
