@@ -1,5 +1,6 @@
 import { findLinks } from './extraction/findLinks';
 import { normalizeLinks } from './extraction/normalizeLinks';
+import { UNSPACED_LETTERS } from './extraction/patternFragments';
 import { rateSpacedLink } from './extraction/rateSpacedLink';
 import { trimInvisible } from './normalizeUrl';
 
@@ -19,22 +20,37 @@ export type LinkInput =
     }
   | { status: 'invalid'; errorCode: LinkInputErrorCode };
 
-// A host that ends in an ASCII label. CJK prose also parses as a host, since IDNA maps "。" to ".".
-const TYPED_ADDRESS = /^(?:https?:)?\/*[^\s/?#]*[\w\]](?:[/?#]|$)/i;
+// The last label is ASCII, because CJK prose also parses as a host: IDNA maps "。" to ".".
+const TYPED_ADDRESS =
+  /^(?:https?:)?\/*(?:[^\s/?#]+[.。．｡][\w-]+\.?|localhost|\[[\da-f:.]+\])(?::\d+)?(?:[/?#]\S*)?$/i;
+const UNSPACED_WORD = new RegExp(`^[${UNSPACED_LETTERS}]+$`);
+
+/** In "商店abc.com", the leading characters are either a word or the start of the host. */
+function hasAmbiguousHostPrefix(text: string, link: string): boolean {
+  return (
+    text.endsWith(link) &&
+    UNSPACED_WORD.test(text.slice(0, -link.length)) &&
+    TYPED_ADDRESS.test(text)
+  );
+}
 
 function findInterpretations(text: string): { links: string[]; isAmbiguous: boolean } {
   const links = findLinks(text);
-  if (links.length === 0) {
+  const [firstLink] = links;
+  if (firstLink === undefined) {
     // A typed host needs no known top-level domain, unlike a host in a sentence.
     return { links: TYPED_ADDRESS.test(text) ? [text] : [], isAmbiguous: false };
+  }
+  if (hasAmbiguousHostPrefix(text, firstLink)) {
+    return { links: [firstLink, text], isAmbiguous: true };
   }
   switch (rateSpacedLink(text)) {
     case 'certain':
       return { links: [text], isAmbiguous: false };
     case 'likely':
-      return { links: [text, ...links], isAmbiguous: true };
+      return { links: [text, firstLink], isAmbiguous: true };
     case 'unlikely':
-      return { links: [...links, text], isAmbiguous: true };
+      return { links: [firstLink, text], isAmbiguous: true };
     case 'excluded':
       return { links, isAmbiguous: false };
   }
@@ -55,7 +71,7 @@ export function parseLinkInput(text: string): LinkInput {
   return {
     status: 'valid',
     urls: [firstUrl, ...otherUrls],
-    ...(isAmbiguous && { isAmbiguous }),
+    ...(isAmbiguous && otherUrls.length > 0 && { isAmbiguous }),
     ...(hasTooLongUrl && { hasTooLongUrl }),
   };
 }

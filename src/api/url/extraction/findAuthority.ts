@@ -3,7 +3,7 @@ import {
   LINK_DELIMITERS,
   SPACED_LETTERS,
   UNSPACED_LETTERS,
-} from './characterRanges';
+} from './patternFragments';
 import { TOP_LEVEL_DOMAINS } from './topLevelDomains';
 
 // linkify-it's host patterns are not used, because they end at the decoy in
@@ -25,7 +25,8 @@ const PORT = '(?::\\d+)?';
 
 // After a scheme, the host is everything that a browser would read as the host.
 const HTTP_SCHEME = 'https?:[/\\\\]+';
-const USERINFO = `(?:[^/\\\\?#<>"${CJK_SENTENCE_PUNCTUATION}]*@)?`;
+const USERINFO_PART = `[^@/\\\\?#<>"${CJK_SENTENCE_PUNCTUATION}]*@`;
+const USERINFO = `(?:${USERINFO_PART})*(?!${USERINFO_PART})`;
 const LENIENT_LABEL = `[^${LINK_DELIMITERS}./\\\\?#:,;|"'()[\\]{}]+`;
 // The label "com或www" of "a.com或www.b.com" is the end of one host and the start of the next.
 const HOST_BOUNDARY = `[a-z]+[${UNSPACED_LETTERS}]+\\w`;
@@ -54,9 +55,17 @@ const AUTHORITY_OR_URI = new RegExp(
   `(${HTTP_SCHEME}${USERINFO}${HOST}${PORT})|((?:${SCHEMELESS_HOST})${PORT})|${NON_HTTP_URI}`,
   'gi',
 );
-// A bullet, an emphasis mark or the low surrogate of an emoji.
-const LABEL_PREFIX = /^[\udc00-\udfff]?[_-]*/;
+// A bullet, or the low surrogate of an emoji.
+const LABEL_PREFIX = /^[\udc00-\udfff]?-*/;
+const OPENING_EMPHASIS = /^_+/;
 const ADJOINING_SCHEME = /(?<=(https?)):\//iy;
+
+function trimLabelPrefix(authority: string, word: string): string {
+  const trimmedAuthority = authority.replace(LABEL_PREFIX, '');
+  // The underscore is emphasis in "_example.com_," and part of the host in "_docs.example.com".
+  const hasClosingEmphasis = word.slice(-2).includes('_');
+  return hasClosingEmphasis ? trimmedAuthority.replace(OPENING_EMPHASIS, '') : trimmedAuthority;
+}
 
 /** Returns the first authority in `word` at or after `fromIndex`, or null if there is none. */
 export function findAuthority(word: string, fromIndex: number): Authority | null {
@@ -75,7 +84,7 @@ export function findAuthority(word: string, fromIndex: number): Authority | null
     if (adjoiningScheme !== undefined) {
       AUTHORITY_OR_URI.lastIndex -= adjoiningScheme.length;
     } else if (schemelessAuthority !== undefined) {
-      const { length } = schemelessAuthority.replace(LABEL_PREFIX, '');
+      const { length } = trimLabelPrefix(schemelessAuthority, word);
       return { startIndex: endIndex - length, endIndex, hasScheme: false };
     }
   }

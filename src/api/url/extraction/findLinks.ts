@@ -1,10 +1,16 @@
 import { MAX_URL_LENGTH, trimInvisible } from '../normalizeUrl';
-import { CJK_SENTENCE_PUNCTUATION, LINK_DELIMITERS, UNSPACED_LETTERS } from './characterRanges';
+import {
+  CJK_SENTENCE_PUNCTUATION,
+  LINK_DELIMITERS,
+  LINK_START,
+  UNSPACED_LETTERS,
+} from './patternFragments';
 import { findAuthority, type Authority } from './findAuthority';
-import { findPathEnd, LINK_START } from './findPathEnd';
+import { findPathEnd } from './findPathEnd';
 import { isSchemelessLink } from './isSchemelessLink';
 import { removeMarkup } from './removeMarkup';
 
+const HOST_OR_SCHEME_PUNCTUATION = /[.:]\S/;
 // Browsers ignore these in a host, and mail clients insert them to wrap long links.
 const ZERO_WIDTH_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
 // QR code formats whose fields can contain spaces and host names.
@@ -13,13 +19,15 @@ const NON_LINK_PAYLOAD = /^(?:WIFI:[A-Z]:|SMSTO:|MATMSG:)/i;
 const CANDIDATE_WORD = /[.:](?=\S)(?<=(\S*))(\S*)/g;
 const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
 const CJK_PUNCTUATION = new RegExp(`[${CJK_SENTENCE_PUNCTUATION}]`);
-const UNSPACED_LETTER_OUTSIDE_PATH = new RegExp(`(?:^|\\s)[^\\s/]*[${UNSPACED_LETTERS}]`);
+const UNSPACED_LETTER_OUTSIDE_PATH = new RegExp(
+  `(?:^|\\s)[^\\s/]*[${UNSPACED_LETTERS}]|[${UNSPACED_LETTERS}]https?:`,
+);
 const TRAILING_PUNCTUATION = '.,;:!?*|\\\u200c\u200d';
 const ENCLOSING_MARKS = `_~'"`;
 const UNDELIMITED_TEXT = new RegExp(`[^${LINK_DELIMITERS}]*`, 'y');
 const FIRST_EMBEDDED_LINK = new RegExp(`(?:=|([,;|>]|[^!-~]))${LINK_START}`, 'i');
 const ASCII_TEXT = /^[!-~]*$/;
-const AUTHORITY_TERMINATOR = /^(?:[。．｡][a-z]+)*(?:$|[/\\#]|\?.)/;
+const AUTHORITY_TERMINATOR = /^(?:[。．｡][a-z]+)*(?:$|[/\\?#])/;
 
 function isLinkStart(word: string, authority: Authority, isWholeText: boolean): boolean {
   const { startIndex, endIndex, hasScheme } = authority;
@@ -87,6 +95,9 @@ function isSingleLink(text: string): boolean {
 
 /** Returns the links in `input` as they are written, neither validated nor limited in length. */
 export function findLinks(input: string): string[] {
+  if (!HOST_OR_SCHEME_PUNCTUATION.test(input)) {
+    return [];
+  }
   const text = trimInvisible(input).replace(ZERO_WIDTH_CHARACTERS, '');
   if (NON_LINK_PAYLOAD.test(text)) {
     return [];

@@ -1,11 +1,14 @@
 import { REBuilder } from 'linkify-it';
 import { MAX_URL_LENGTH } from '../normalizeUrl';
-import { LINK_DELIMITERS, SPACED_LETTERS, SYMBOLS, UNSPACED_LETTERS } from './characterRanges';
+import {
+  LINK_DELIMITERS,
+  LINK_START,
+  SPACED_LETTERS,
+  SYMBOLS,
+  UNSPACED_LETTERS,
+} from './patternFragments';
 
 const MAX_BRACKET_DEPTH = 12;
-
-/** Pattern source for the start of a link that is recognizable inside another link's path. */
-export const LINK_START = '(?:https?://|www\\.|[a-z][\\w-]*\\.[a-z]{2,}/)';
 
 /** linkify-it's path grammar, which pairs brackets and quotes, with additional delimiters. */
 class PathPatternBuilder extends REBuilder {

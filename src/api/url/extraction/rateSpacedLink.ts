@@ -1,5 +1,5 @@
 import { MAX_URL_LENGTH } from '../normalizeUrl';
-import { SPACED_LETTERS } from './characterRanges';
+import { SPACED_LETTERS } from './patternFragments';
 import { findLinks } from './findLinks';
 
 /** How likely it is that the spaces in a text are inside one link. */
@@ -9,10 +9,12 @@ const MAX_AMBIGUOUS_WORD_COUNT = 2;
 
 const PATH_WITH_SPACE = /^(?:https?:\/\/)?[^\s/?#]+[/?#](?!\/)\S* [^\t\r\n]*$/i;
 const QUERY_CONTINUATION = /^[^?&]*[?&][\w.[\]-]+=/;
-const FILE_EXTENSION = /\.[a-z][a-z\d]{1,4}(?:#\S*)?$/i;
+const FILE_EXTENSION = /\.[a-z][a-z\d]{1,4}(?:#|$)/i;
+const EMAIL_ADDRESS = /^[^/=@]+@[a-z]/i;
 const PATH_CONTINUATION = /\w\/(?:\D|$)/;
 const SEARCH_PARAMETER = /[?&](?:q|query|search|search_query|text)=[^&]*$/i;
-const ALPHABETIC_VALUE = /=[A-Z]?[a-z]+$/;
+// A value whose words have the same letter case, as in "utm_campaign=spring sale".
+const MULTIWORD_VALUE = /=(?:[a-z]+(?: [a-z]+)+|[A-Z][a-z]+(?: [A-Z][a-z]+)+)$/;
 const PLAIN_WORDS = new RegExp(`^[${SPACED_LETTERS}][${SPACED_LETTERS} _-]*$`);
 
 function containsLink(word: string): boolean {
@@ -27,7 +29,7 @@ function rateContinuation(link: string, words: string[]): SpacedLinkLikelihood {
     return 'certain';
   }
   const isComplete = link.endsWith('/') || FILE_EXTENSION.test(link);
-  if (isComplete) {
+  if (isComplete || EMAIL_ADDRESS.test(lastWord)) {
     return 'excluded';
   }
   if (FILE_EXTENSION.test(lastWord) || PATH_CONTINUATION.test(lastWord)) {
@@ -39,7 +41,7 @@ function rateContinuation(link: string, words: string[]): SpacedLinkLikelihood {
   if (words.length > MAX_AMBIGUOUS_WORD_COUNT || !PLAIN_WORDS.test(words.join(' '))) {
     return 'excluded';
   }
-  return ALPHABETIC_VALUE.test(link) ? 'likely' : 'unlikely';
+  return MULTIWORD_VALUE.test([link, ...words].join(' ')) ? 'likely' : 'unlikely';
 }
 
 /**

@@ -1,5 +1,5 @@
-// Contents of regular expression character classes. They are code unit ranges, not Unicode property
-// escapes, because linkify-it compiles its patterns without the `u` flag.
+// Regular expression fragments. Character classes are given as code unit ranges, not Unicode
+// property escapes, because linkify-it compiles its patterns without the `u` flag.
 
 /** Thai, Lao, Chinese, Japanese and Korean, where a word can adjoin a link without a space. */
 export const UNSPACED_LETTERS =
@@ -27,3 +27,6 @@ export const LINK_DELIMITERS = [
 /** Emoji, arrows and other symbols, and directional formatting characters. */
 export const SYMBOLS =
   '\\u061c\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069\\u2190-\\u2bff\\ufe0f\\ufffc\\ud83c-\\ud83e';
+
+/** The start of a link that is recognizable inside another link's path. */
+export const LINK_START = '(?:https?://|www\\.|[a-z][\\w-]*\\.[a-z]{2,}/)';

@@ -1,0 +1,135 @@
+import { MAX_URL_LENGTH } from './normalizeUrl';
+import { MAX_TEXT_LENGTH } from './parseLinkInput';
+import { MAX_LINK_COUNT, parseLinkList } from './parseLinkList';
+
+const FIRST = 'https://b.example/spring?utm_source=news';
+const SECOND = 'https://a.example/item?id=5';
+const TOO_LONG_URL = FIRST.padEnd(MAX_URL_LENGTH + 1, 'a');
+const LINKS_WITH_DELIMITERS = [
+  'https://maps.example/@52.5,13.4,15z',
+  'https://maps.example/place/Berlin,+Germany/@52.5,-13.4,15z/data=!3m1',
+  'https://a.example/?ids=1,2,3',
+  'https://a.example/?fields=id,name',
+  'https://a.example/cart;jsessionid=A1',
+  'https://images.example/w_300,h_200/image.jpg',
+  'https://wiki.example/wiki/Paris,_Texas',
+];
+
+function createColumn(linkCount) {
+  return Array.from({ length: linkCount }, (_, index) => `a.example/${index}`).join('\n');
+}
+
+describe('parseLinkList', () => {
+  describe.each(['\t', ',', ';', '|', ', '])('with the delimiter %j', (delimiter) => {
+    const formatTable = (rows) => rows.map((row) => row.join(delimiter)).join('\r\n');
+
+    it.each(['Spring', 'spring sale', '120', '01/02/2026', 'name@example.com', '"a, b; c"', ''])(
+      'does not append the next cell %j to a link',
+      (cell) => {
+        const text = formatTable([FIRST, SECOND].map((link) => [link, cell]));
+        expect(parseLinkList(text).urls).toEqual([FIRST, SECOND]);
+      },
+    );
+
+    it('reads several link columns row by row', () => {
+      const text = formatTable([[FIRST, 'c.example'], [SECOND]]);
+      expect(parseLinkList(text).urls).toEqual([FIRST, 'https://c.example', SECOND]);
+    });
+
+    it('uses the header to distinguish a numeric column from a list of ids', () => {
+      const text = formatTable([['Report'], [], ['URL', 'Clicks'], [SECOND, '120']]);
+      expect(parseLinkList(text).urls).toEqual([SECOND]);
+    });
+
+    it('keeps quoted links whole', () => {
+      const text = formatTable(LINKS_WITH_DELIMITERS.map((link) => [`"${link}"`, '120']));
+      expect(parseLinkList(text).urls).toEqual(LINKS_WITH_DELIMITERS);
+    });
+
+    it('keeps unquoted links whole up to the column count of the header', () => {
+      const rows = LINKS_WITH_DELIMITERS.map((link) => [link, '120']);
+      const text = formatTable([['URL', 'Clicks'], ...rows]);
+      expect(parseLinkList(text).urls).toEqual(LINKS_WITH_DELIMITERS);
+    });
+  });
+
+  it.each(LINKS_WITH_DELIMITERS)('does not cut a column of links like %s', (link) => {
+    const links = [link, link.replace('.example', '.test')];
+    expect(parseLinkList(['URL', ...links].join('\n')).urls).toEqual(links);
+  });
+
+  it('does not cut a column of links with different delimiters', () => {
+    expect(parseLinkList(LINKS_WITH_DELIMITERS.join('\n')).urls).toEqual(LINKS_WITH_DELIMITERS);
+  });
+
+  it('keeps a comma that only one link in a column has', () => {
+    const links = [FIRST, 'https://a.example/Paris,Texas', SECOND];
+    expect(parseLinkList(links.join('\n')).urls).toEqual(links);
+  });
+
+  it('does not take a title with a comma for a header', () => {
+    const link = 'https://a.example/?ids=1,2';
+    expect(parseLinkList(`Links, March\n\nURL\n${link}`).urls).toEqual([link]);
+  });
+
+  it.each([
+    ['decimal commas', `${FIRST};1,5\n${SECOND};2,5`],
+    ['an unbalanced quote', `"Spring,${FIRST},1\nAutumn,${SECOND},2`],
+    ['an unbalanced quote after a link', `Spring,${FIRST}",1\nAutumn,${SECOND},2`],
+    ['a multi-line cell', `"Spring\nsale",${FIRST},1\nAutumn,${SECOND},2`],
+    ['two links in a multi-line cell', `Spring\t"${FIRST}\n${SECOND}"\t1`],
+    ['omitted trailing cells', `URL,Note\n${FIRST},new\n${SECOND}\n${SECOND}\n${SECOND}`],
+    ['a byte order mark and CR line endings', `\ufeff${FIRST}\r${SECOND}\r`],
+    ['HYPERLINK formulas', `=HYPERLINK("${FIRST}","Spring")\n=HYPERLINK("${SECOND}","Autumn")`],
+    ['numbered lines', `1. ${FIRST} - Spring, new\n2. ${SECOND}`],
+  ])('reads a table with %s', (_feature, text) => {
+    expect(parseLinkList(text).urls).toEqual([FIRST, SECOND]);
+  });
+
+  it('keeps a space in the path of a link', () => {
+    expect(parseLinkList('a.example/my file.pdf\t1').urls).toEqual([
+      'https://a.example/my%20file.pdf',
+    ]);
+  });
+
+  it('reports each dropped duplicate with its line number', () => {
+    expect(parseLinkList('a.io\nb.io\nhttps://a.io/')).toMatchObject({
+      urls: ['https://a.io', 'https://b.io'],
+      duplicates: [{ lineNumber: 3, url: 'https://a.io/' }],
+    });
+  });
+
+  it('reports the lines with no link, except empty rows', () => {
+    expect(parseLinkList(`Name,URL\n\n,\nSpring,${FIRST}\nBrief,report.pdf`).skippedLines).toEqual([
+      { lineNumber: 1, text: 'Name,URL', reason: 'no_link' },
+      { lineNumber: 5, text: 'Brief,report.pdf', reason: 'no_link' },
+    ]);
+  });
+
+  it('reports a line with an over-long link', () => {
+    expect(parseLinkList(`${SECOND}\n${TOO_LONG_URL}`).skippedLines).toEqual([
+      { lineNumber: 2, text: TOO_LONG_URL, reason: 'url_too_long' },
+    ]);
+  });
+
+  it.each([
+    ['no_link', 'Name,URL\n'],
+    ['url_too_long', TOO_LONG_URL],
+    ['text_too_long', FIRST.padEnd(MAX_TEXT_LENGTH + 1)],
+  ])('returns the error code %s', (errorCode, text) => {
+    expect(parseLinkList(text)).toEqual({ status: 'invalid', errorCode });
+  });
+
+  it('does not count duplicates against the link limit', () => {
+    const column = createColumn(MAX_LINK_COUNT);
+    expect(parseLinkList(`${column}\n${column}`).urls).toHaveLength(MAX_LINK_COUNT);
+  });
+
+  it('rejects a list over the link limit with its link count', () => {
+    expect(parseLinkList(createColumn(MAX_LINK_COUNT + 1))).toEqual({
+      status: 'invalid',
+      errorCode: 'too_many_links',
+      linkCount: MAX_LINK_COUNT + 1,
+    });
+  });
+});
