@@ -6,6 +6,7 @@ describe('classifyFetchError', () => {
     ['javax.net.ssl.SSLHandshakeException: Chain validation failed', 'tls_error'],
     ['javax.net.ssl.SSLPeerUnverifiedException: Hostname a.example not verified', 'tls_error'],
     ['java.net.ConnectException: Failed to connect to sslexception.example', 'connection_failed'],
+    ['javax.net.ssl.SSLException: Read error: Connection reset by peer', 'connection_failed'],
     ['Der Server wurde nicht gefunden. (NSURLErrorDomain -1003)', 'dns_error'],
     ['NSURLErrorDomain -1006', 'dns_error'],
     ['NSURLErrorDomain -1004', 'connection_failed'],

@@ -11,6 +11,12 @@ const ERROR_RULES: { code: NetworkErrorCode; message: RegExp; nodeCode: RegExp }
     nodeCode: /^(?:ENOTFOUND|EAI_\w+)$/,
   },
   {
+    // Android reports the reset of an established TLS connection as an SSLException.
+    code: 'connection_failed',
+    message: /\bSSLException: (?:Read error|Write error|Connection reset)/,
+    nodeCode: /^ECONNRESET$/,
+  },
+  {
     code: 'tls_error',
     message: /\b(?:SSL|Cert)\w*Exception\b|NSURLErrorDomain -120[0-6]\b/,
     nodeCode: /^ERR_(?:SSL|TLS)_|CERT|^UNABLE_TO_VERIFY_|^EPROTO$/,

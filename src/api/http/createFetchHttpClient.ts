@@ -1,4 +1,3 @@
-import { splitCookiesString } from 'set-cookie-parser';
 import { CodedError } from '../CodedError';
 import type { HttpClient, HttpHeaders, HttpRequest, HttpResponse } from '../services';
 import { parseHttpUrl } from '../url/parseUrl';
@@ -35,16 +34,6 @@ function encodeHeaders(headers: Record<string, string>): Record<string, string> 
   );
 }
 
-function listHeaders(headers: Headers): HttpHeaders {
-  const headerList: HttpHeaders = [];
-  headers.forEach((joinedValue, name) => {
-    // React Native's Headers joins repeated headers with commas and has no getSetCookie().
-    const values = name === 'set-cookie' ? splitCookiesString(joinedValue) : [joinedValue];
-    values.forEach((value) => headerList.push([name, value]));
-  });
-  return headerList;
-}
-
 function convertResponse(response: FetchResponse, requestUrl: string): HttpResponse {
   // iOS can upgrade an HSTS host without reporting a redirect. Chrome shows that as this 307.
   if (requestUrl.startsWith('http:') && response.url.startsWith('https:')) {
@@ -56,7 +45,7 @@ function convertResponse(response: FetchResponse, requestUrl: string): HttpRespo
   }
   return {
     statusCode: response.status,
-    headers: listHeaders(response.headers),
+    headers: [...response.headers],
     body: response.body,
   };
 }

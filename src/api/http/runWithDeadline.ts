@@ -69,3 +69,11 @@ export async function runWithDeadline<Result>(
     controller.abort();
   }
 }
+
+/** Settles as `operation` does, or rejects with the code 'cancelled' as soon as `signal` aborts. */
+export function runCancellable<Result>(
+  signal: AbortSignal | undefined,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  return runWithDeadline({ signal }, (deadline) => deadline.race(operation()));
+}

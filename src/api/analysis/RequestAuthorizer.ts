@@ -1,0 +1,63 @@
+import { getRequestUrl } from '../http/getRequestUrl';
+import { runCancellable } from '../http/runWithDeadline';
+import { findOneTimeLinkReason } from '../url/findOneTimeLinkReason';
+import { isLocalHostname } from '../url/isLocalHostname';
+import type { ParsedUrl } from '../url/parseUrl';
+import type { PauseReason } from '../url/pauseReasons';
+import type { AnalysisOptions } from './analysisOptions';
+import type { PausedRequest } from './analysisResult';
+
+type Authorization =
+  { isApproved: true; isOneTimeLink: boolean } | { isApproved: false; pauseReason: PauseReason };
+
+/** Asks the user before a request that could do harm, and keeps the approvals of one analysis. */
+export class RequestAuthorizer {
+  private readonly options: AnalysisOptions;
+  private readonly approvedLocalHostnames = new Set<string>();
+  private readonly approvedOneTimeUrls = new Set<string>();
+  private hasSeenPublicHost = false;
+
+  constructor(options: AnalysisOptions) {
+    this.options = options;
+  }
+
+  async authorizeRequest(url: string, parsedUrl: ParsedUrl): Promise<Authorization> {
+    if (!(await this.authorizeHost(url, parsedUrl.hostname))) {
+      return { isApproved: false, pauseReason: 'local_address' };
+    }
+
+    const reason = findOneTimeLinkReason(parsedUrl);
+    if (reason === null) {
+      return { isApproved: true, isOneTimeLink: false };
+    }
+    const requestUrl = getRequestUrl(parsedUrl.href);
+    if (!this.approvedOneTimeUrls.has(requestUrl) && !(await this.askUser({ url, reason }))) {
+      return { isApproved: false, pauseReason: reason };
+    }
+    this.approvedOneTimeUrls.add(requestUrl);
+    return { isApproved: true, isOneTimeLink: true };
+  }
+
+  hasApprovedOneTimeLink(): boolean {
+    return this.approvedOneTimeUrls.size > 0;
+  }
+
+  private async authorizeHost(url: string, hostname: string): Promise<boolean> {
+    if (!isLocalHostname(hostname)) {
+      this.hasSeenPublicHost = true;
+      return true;
+    }
+    // Before the first public host, a local address comes from the user or the user's own network.
+    const shouldAsk = this.hasSeenPublicHost && !this.approvedLocalHostnames.has(hostname);
+    if (shouldAsk && !(await this.askUser({ url, reason: 'local_address' }))) {
+      return false;
+    }
+    this.approvedLocalHostnames.add(hostname);
+    return true;
+  }
+
+  private askUser(request: PausedRequest): Promise<boolean> {
+    const { signal, confirmRequest } = this.options;
+    return runCancellable(signal, async () => confirmRequest?.(request) ?? false);
+  }
+}

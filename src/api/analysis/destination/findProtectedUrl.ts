@@ -1,0 +1,44 @@
+import { decodePercentEncoding } from '../../url/decodePercentEncoding';
+import { parseDomain } from '../../url/parseDomain';
+import { parseHttpUrl, type ParsedUrl } from '../../url/parseUrl';
+import type { Hop } from '../analysisResult';
+import { isSignInUrl } from './isSignInPage';
+
+// OAuth's redirect_uri is absent because it names a callback and not a page.
+const RETURN_PARAM =
+  /[?&](?:next|continue|dest|destination|goto|(?:return|(?:session_?)?redirect)(?:[-_]?(?:to|url|path))?)=((?:https?|\/|%2f)[^&]*)/i;
+
+function getSite({ hostname }: ParsedUrl): string {
+  return parseDomain(hostname).domain ?? hostname;
+}
+
+/** Whether the URLs differ only as a redirect to https, to "www." or to a trailing slash does. */
+function isSamePage(left: ParsedUrl, right: ParsedUrl): boolean {
+  const getPageKey = (url: ParsedUrl) => (url.host + url.pathname).replace(/^www\.|\/$/g, '');
+  return getPageKey(left) === getPageKey(right);
+}
+
+/** A return URL on a site outside `chain` is ignored, because no hop has checked that site. */
+function findReturnUrl(signInUrl: ParsedUrl, chain: ParsedUrl[]): ParsedUrl | null {
+  const value = RETURN_PARAM.exec(signInUrl.search)?.[1];
+  const url =
+    value === undefined ? null : parseHttpUrl(decodePercentEncoding(value), signInUrl.href);
+  return url !== null && !isSignInUrl(url) && chain.map(getSite).includes(getSite(url))
+    ? url
+    : null;
+}
+
+/**
+ * Returns the page that was asked for, given `hops` that end on the sign-in page `finalUrl`. Returns
+ * null if the link asked for the sign-in page itself.
+ */
+export function findProtectedUrl(finalUrl: ParsedUrl, hops: Hop[]): string | null {
+  const chain = hops.flatMap(({ url }) => parseHttpUrl(url) ?? []);
+  const signInIndex = chain.findIndex((url) => isSignInUrl(url) || isSamePage(url, finalUrl));
+  const returnUrl = findReturnUrl(chain[signInIndex] ?? finalUrl, chain);
+  // A previous hop on another host than the return URL is a short link and not the page.
+  if (returnUrl !== null && returnUrl.host !== chain[signInIndex - 1]?.host) {
+    return returnUrl.href;
+  }
+  return hops[signInIndex - 1]?.url ?? null;
+}

@@ -1,0 +1,42 @@
+import { Parser } from 'htmlparser2';
+import type { PageCollector } from './PageCollector';
+
+// Longer than any match in `PageCollector.needsText`, so that one is found across two texts.
+const OVERLAP_LENGTH = 128;
+
+/**
+ * Feeds htmlparser2 only as far as the collector needs. Most of a long body holds no metadata, and
+ * searching it is far cheaper than parsing it. Text is deferred and never skipped, so the parser
+ * sees a late tag in its true context, such as a script or a comment.
+ */
+export class LazyHtmlParser {
+  private readonly collector: PageCollector;
+  private readonly parser: Parser;
+  private readonly unparsedTexts: string[] = [];
+  private isParsingRequired = false;
+  private overlap = '';
+
+  constructor(collector: PageCollector) {
+    this.collector = collector;
+    this.parser = new Parser(collector);
+  }
+
+  appendText(text: string): void {
+    const searchedText = this.overlap + text;
+    this.overlap = searchedText.slice(-OVERLAP_LENGTH);
+    this.unparsedTexts.push(text);
+    this.isParsingRequired = this.collector.needsText(searchedText);
+  }
+
+  hasRequiredText(): boolean {
+    return this.isParsingRequired && this.unparsedTexts.length > 0;
+  }
+
+  parseNextText(): void {
+    this.parser.write(this.unparsedTexts.shift() ?? '');
+  }
+
+  endInput(): void {
+    this.parser.end();
+  }
+}

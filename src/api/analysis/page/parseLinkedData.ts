@@ -1,0 +1,51 @@
+/** A field is an empty string if the page does not declare it. */
+type LinkedData = { author: string; publisher: string; datePublished: string };
+
+type JsonObject = Record<string, unknown>;
+
+// Other types, such as Review and Comment, have an author who is not the page's.
+const PAGE_TYPE = /(?:Article|Posting|Page|Report|Recipe|VideoObject)$/;
+
+/** JSON-LD allows an array wherever it allows one value. */
+function listObjects(value: unknown): JsonObject[] {
+  return [value]
+    .flat()
+    .filter((item): item is JsonObject => typeof item === 'object' && item !== null);
+}
+
+function listStrings(value: unknown): string[] {
+  return [value].flat().filter((item) => typeof item === 'string');
+}
+
+function parseNodes(json: string): JsonObject[] {
+  try {
+    return listObjects(JSON.parse(json)).flatMap((node) => listObjects(node['@graph'] ?? node));
+  } catch {
+    return [];
+  }
+}
+
+/** An entity is a name, an object with a name, or a reference to the `@id` of another node. */
+function joinNames(entities: unknown, nodesById: Map<unknown, JsonObject>): string {
+  const objectNames = listObjects(entities).map(
+    (entity) => entity.name ?? nodesById.get(entity['@id'])?.name,
+  );
+  return [...listStrings(entities), ...listStrings(objectNames)].join(', ');
+}
+
+/** Reads schema.org attribution from the texts of `<script type="application/ld+json">` elements. */
+export function parseLinkedData(jsonTexts: string[]): LinkedData {
+  const nodes = jsonTexts.flatMap(parseNodes);
+  const nodesById = new Map(
+    nodes.filter((node) => '@id' in node).map((node) => [node['@id'], node]),
+  );
+  const pageNodes = nodes.filter((node) =>
+    listStrings(node['@type']).some((type) => PAGE_TYPE.test(type)),
+  );
+  const findValue = (key: keyof LinkedData) => pageNodes.find((node) => node[key])?.[key];
+  return {
+    author: joinNames(findValue('author'), nodesById),
+    publisher: joinNames(findValue('publisher'), nodesById),
+    datePublished: listStrings(findValue('datePublished'))[0] ?? '',
+  };
+}

@@ -1,0 +1,170 @@
+import type { AnyNode, AssignmentExpression, CallExpression } from 'acorn';
+import { MAX_REDIRECT_DELAY_MS } from './resolveTarget';
+import {
+  canExit,
+  evaluateProduct,
+  getGlobalPath,
+  getStringLiteral,
+  parseStatements,
+} from './scriptSyntax';
+
+export type ScriptNavigation = {
+  /** The literal URL reference, or null if the script computes it. */
+  reference: string | null;
+};
+
+const LOCATION_PROPERTIES = ['location', 'location.href'];
+const LOCATION_METHODS = ['location.assign', 'location.replace'];
+const LOAD_HANDLER_PROPERTIES = ['onload', 'body.onload'];
+const LOAD_EVENT_TYPES = ['load', 'DOMContentLoaded', 'pageshow'];
+const JQUERY_READY_FUNCTIONS = ['$', 'jQuery', '$().ready', 'jQuery().ready'];
+// Orders a callback after the code that registered it.
+const MIN_CALLBACK_DELAY_MS = 1;
+
+/** Returns the child nodes that run whenever `node` runs, so none of a branch, loop or function. */
+function getUnconditionalChildren(node: AnyNode): (AnyNode | null | undefined)[] {
+  switch (node.type) {
+    case 'ExpressionStatement':
+    case 'ChainExpression':
+      return [node.expression];
+    case 'SequenceExpression':
+      return node.expressions;
+    case 'AwaitExpression':
+    case 'ReturnStatement':
+    case 'UnaryExpression':
+      return [node.argument];
+    case 'LabeledStatement':
+      return [node.body];
+    case 'TryStatement':
+      return [node.block, node.finalizer];
+    case 'VariableDeclaration':
+      return node.declarations;
+    default:
+      return [];
+  }
+}
+
+/** Visits the code that runs on every load. `delayMs` is the time at which a node would run. */
+class NavigationVisitor {
+  readonly navigations: (ScriptNavigation & { delayMs: number })[] = [];
+  private readonly valuesByName = new Map<string, AnyNode | null | undefined>();
+  private readonly visitedFunctions = new Set<AnyNode>();
+
+  visitStatements(statements: AnyNode[], delayMs: number): void {
+    // A function can be called before its declaration.
+    for (const statement of statements) {
+      if (statement.type === 'FunctionDeclaration' && statement.id) {
+        this.valuesByName.set(statement.id.name, statement);
+      }
+    }
+    for (const statement of statements) {
+      this.visitNode(statement, delayMs);
+      if (canExit(statement)) {
+        return;
+      }
+    }
+  }
+
+  private visitNode(node: AnyNode | null | undefined, delayMs: number): void {
+    if (!node) {
+      return;
+    }
+    switch (node.type) {
+      case 'BlockStatement':
+        this.visitStatements(node.body, delayMs);
+        break;
+      case 'VariableDeclarator':
+        this.valuesByName.set(getGlobalPath(node.id), node.init);
+        this.visitNode(node.init, delayMs);
+        break;
+      case 'AssignmentExpression':
+        this.visitAssignment(node, delayMs);
+        break;
+      case 'CallExpression':
+        this.visitCall(node, delayMs);
+        break;
+      default:
+        getUnconditionalChildren(node).forEach((child) => this.visitNode(child, delayMs));
+    }
+  }
+
+  private visitAssignment({ left, operator, right }: AssignmentExpression, delayMs: number): void {
+    const path = getGlobalPath(left);
+    if (LOCATION_PROPERTIES.includes(path)) {
+      const reference = operator === '=' ? getStringLiteral(right) : null;
+      this.navigations.push({ reference, delayMs });
+    } else if (LOAD_HANDLER_PROPERTIES.includes(path)) {
+      this.visitFunction(right, delayMs + MIN_CALLBACK_DELAY_MS);
+    }
+    this.visitNode(right, delayMs);
+  }
+
+  private visitCall(call: CallExpression, delayMs: number): void {
+    const path = getGlobalPath(call.callee);
+    const [firstArgument, secondArgument] = call.arguments;
+    const firstString = getStringLiteral(firstArgument);
+    if (LOCATION_METHODS.includes(path)) {
+      this.navigations.push({ reference: firstString, delayMs });
+    } else if (path === 'setTimeout') {
+      this.visitTimer(call, delayMs);
+    } else if (path === 'addEventListener' && LOAD_EVENT_TYPES.includes(firstString ?? '')) {
+      this.visitFunction(secondArgument, delayMs + MIN_CALLBACK_DELAY_MS);
+    } else if (JQUERY_READY_FUNCTIONS.includes(path)) {
+      this.visitFunction(firstArgument, delayMs + MIN_CALLBACK_DELAY_MS);
+    } else {
+      this.visitFunction(call.callee, delayMs);
+    }
+  }
+
+  private visitTimer({ arguments: [handler, timeout] }: CallExpression, delayMs: number): void {
+    const timeoutMs = Math.max(evaluateProduct(this.resolveName(timeout)), MIN_CALLBACK_DELAY_MS);
+    const handlerSource = getStringLiteral(handler);
+    if (handlerSource === null) {
+      this.visitFunction(handler, delayMs + timeoutMs);
+    } else {
+      this.visitStatements(parseStatements(handlerSource), delayMs + timeoutMs);
+    }
+  }
+
+  private visitFunction(reference: AnyNode | undefined, delayMs: number): void {
+    const node = this.resolveName(reference);
+    const isFunction =
+      node?.type === 'FunctionDeclaration' ||
+      node?.type === 'FunctionExpression' ||
+      node?.type === 'ArrowFunctionExpression';
+    if (isFunction && !this.visitedFunctions.has(node)) {
+      this.visitedFunctions.add(node);
+      this.visitNode(node.body, delayMs);
+    }
+  }
+
+  private resolveName(node: AnyNode | undefined): AnyNode | null | undefined {
+    return node?.type === 'Identifier' ? this.valuesByName.get(node.name) : node;
+  }
+}
+
+/**
+ * Finds the navigation that a page's `scripts` start on every load, by reading their syntax trees.
+ * Nothing is executed. Returns null if there is none, or if it needs a condition or a user action.
+ */
+export function findScriptNavigation(scripts: string[]): ScriptNavigation | null {
+  if (!scripts.some((script) => script.includes('location'))) {
+    return null;
+  }
+  const visitor = new NavigationVisitor();
+  try {
+    visitor.visitStatements(scripts.flatMap(parseStatements), 0);
+  } catch {
+    // A deeply nested script can overflow the stack.
+    return null;
+  }
+
+  // The earliest navigation unloads the page. Of simultaneous ones, the last cancels the others.
+  const earliestDelayMs = Math.min(...visitor.navigations.map(({ delayMs }) => delayMs));
+  const navigation = visitor.navigations
+    .filter(({ delayMs }) => delayMs === earliestDelayMs)
+    .at(-1);
+  return navigation !== undefined && navigation.delayMs <= MAX_REDIRECT_DELAY_MS
+    ? { reference: navigation.reference }
+    : null;
+}
