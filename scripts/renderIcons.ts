@@ -5,11 +5,11 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from './runCommand';
 
 /** Sizes are in dp. */
 type Artwork = { size: number; markSize: number; markColor: string; background?: string };
 
-const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const MARK_SVG = readFileSync(path.join(PROJECT_DIRECTORY, 'assets/mark.svg'), 'utf8');
 const MARK_SVG_SIZE = 48;
 
