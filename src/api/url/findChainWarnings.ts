@@ -1,9 +1,8 @@
-import { normalizeUrl, trimInvisible } from './normalizeUrl';
-import { parseHttpUrl, type ParsedUrl } from './parseUrl';
 import { findAuthorityWarnings } from './warnings/findAuthorityWarnings';
 import { findEncryptionWarning } from './warnings/findEncryptionWarning';
 import { findHomePageWarning } from './warnings/findHomePageWarning';
 import { findProgramWarning, type DownloadHeaders } from './warnings/findProgramWarning';
+import { parseTruncatedUrl } from './warnings/parseTruncatedUrl';
 import { sortBySeverity, type UrlWarning } from './warnings/urlWarning';
 
 type Chain = {
@@ -14,11 +13,6 @@ type Chain = {
   /** True if the last URL answered with a web page, so that its path names no download. */
   isWebPage?: boolean;
 };
-
-function parseLink(link: string): ParsedUrl | null {
-  // Normalization parses the link too, so it runs only for a link without a scheme.
-  return parseHttpUrl(trimInvisible(link)) ?? parseHttpUrl(normalizeUrl(link) ?? '');
-}
 
 /** Two signs that one domain imitates one brand tell the user the same thing. */
 function getDeduplicationKey(warning: UrlWarning): string {
@@ -34,7 +28,7 @@ function removeDuplicates(warnings: UrlWarning[]): UrlWarning[] {
 
 /** Returns the warning signs of a whole redirect chain, most severe first. */
 export function findChainWarnings({ urls, download, isWebPage = false }: Chain): UrlWarning[] {
-  const parsedUrls = urls.map(parseLink);
+  const parsedUrls = urls.map(parseTruncatedUrl);
   const httpUrls = parsedUrls.filter((url) => url !== null);
   const warnings: (UrlWarning | null)[] = httpUrls.flatMap(findAuthorityWarnings);
 

@@ -25,7 +25,7 @@ const PURPOSE_RULES: { reason: OneTimeLinkReason; pattern: RegExp }[] = [
   {
     reason: 'email_confirmation_link',
     pattern:
-      /\b(?:confirm(?:ation)?|verify|verifications?|activat(?:e|ion)|unlock|invite|invitations?|sign ?up|opt ?in)\b/,
+      /\b(?:confirm(?:ation)?|verify|verifications?|activat(?:e|ion)|unlock|invitations?|opt ?in|accept invite|(?:invite|sign ?up) (?:accept|token))\b/,
   },
   { reason: 'sign_in_link', pattern: /\b(?:auth|authenticate|callback|sso|oob code)\b/ },
 ];
@@ -42,21 +42,32 @@ const SERVICE_RULES: { reason: OneTimeLinkReason; pattern: RegExp }[] = [
 
 const SECRET_PARAM_NAME =
   /token(?: hash)?$|^(?:(?:oob|otp|auth|login|magic|reset|verify|verification|confirm|confirmation|activation) ?)?(?:code|key|ticket|hash|secret)$|^(?:otp|jwt|password|signature)$/;
-// Tokens of reusable pages: form protection, pagination and API access.
-const REUSABLE_TOKEN_NAME = /csrf|xsrf|authenticity|request ?verification|page|continuation|access/;
+// Tokens of reusable pages: form protection and pagination.
+const REUSABLE_TOKEN_NAME = /csrf|xsrf|authenticity|request ?verification|page|continuation/;
 // These hold a secret only if their value is shaped like one.
-const AMBIGUOUS_PARAM_NAME = /^(?:t|k|c|h|id|uid|uuid|guid|sig)$/;
+const AMBIGUOUS_PARAM_NAME =
+  /^(?:t|k|c|h|id|uid|uuid|guid|sig|(?:reset|verify|verification|confirm|confirmation|activate|activation)(?: id)?)$/;
 const NON_ACCOUNT_TERM = /\b(?:order|checkout|booking) confirmation\b|\bcertificates?\b/;
-const MAX_ROUTE_WORD_COUNT = 3;
+const ROUTE_WORD =
+  /^(?:accept|account|action|activat|auth|callback|change|code|confirm|e?mail|forgot|hash|invit|key|link|log|lost|magic|pass|recover|redirect|regist|reset|sign|subscri|ticket|token|unlock|user|validat|verif)|^(?:address|by|e|in|my|new|newsletter|on|one|oob|opt|otp|pwd?|set|sso|time|up|via|with|wp|your)$/;
+const MIN_ROUTE_WORD_RATIO = 2 / 3;
 const MIN_TOKEN_LENGTH = 6;
+const UUID = /^[\da-f-]{36}$/;
 
 /** Distinguishes "abc123" and "kQzPwRtY" from "oauth2", "forgotPassword" and "top-10-tips-2024". */
 function isTokenShaped(text: string): boolean {
   const isRandom = (part: string) =>
-    /\d{6}|[a-z]\d{3}|\d[a-z]+\d|\d{3}[a-z]/i.test(part) ||
+    /\d{6}|[a-z]\d{3}|\d[a-z]+\d|\d{3}[a-z]|[a-z]{20}/i.test(part) ||
     /[a-z][A-Z]{1,2}[a-z]{1,2}[A-Z]/.test(part);
-  const isSlug = /-[a-z]{3,}-[a-z]{2,}(?:-|$)/.test(text);
+  const isSlug = /-[a-z]{3,}-[a-z]{2,}(?:-|$)/.test(text) && !UUID.test(text);
   return text.length >= MIN_TOKEN_LENGTH && !isSlug && text.split(/%../).some(isRandom);
+}
+
+/** Distinguishes an endpoint such as "magic link" from a slug such as "magic mouse". */
+function isRouteName(name: string): boolean {
+  const words = name.split(' ');
+  const routeWordCount = words.filter((word) => ROUTE_WORD.test(word)).length;
+  return words.length === 1 || routeWordCount / words.length >= MIN_ROUTE_WORD_RATIO;
 }
 
 function isSecretParam({ name, value }: Route['params'][number]): boolean {
@@ -91,9 +102,7 @@ export function findOneTimeLinkReason(url: ParsedUrl): OneTimeLinkReason | null 
     return serviceRule.reason;
   }
 
-  const purpose = getPurposeNames(parseRoute(url))
-    .filter((name) => name.split(' ').length <= MAX_ROUTE_WORD_COUNT)
-    .join(' ');
+  const purpose = getPurposeNames(parseRoute(url)).filter(isRouteName).join(' ');
   if (NON_ACCOUNT_TERM.test(purpose)) {
     return null;
   }

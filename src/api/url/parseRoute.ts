@@ -1,4 +1,5 @@
 import type { ParsedUrl } from './parseUrl';
+import { splitPair, splitSearch } from './splitUrl';
 
 /**
  * The parts of a URL that tell a server what to do. Each `name` is lower-case words joined by
@@ -34,14 +35,9 @@ export function parseRoute(url: ParsedUrl): Route {
     .split('/')
     .filter((text) => text !== '')
     .map((text) => ({ name: normalizeName(text), text }));
-  const params = url.search
-    .slice(1)
-    .split('&')
-    .filter((pair) => pair !== '')
-    .map((pair) => {
-      const [key = '', value = ''] = pair.split('=', 2);
-      return { name: normalizeName(key), value };
-    });
+  const params = splitSearch(url.search)
+    .map(splitPair)
+    .map(({ rawKey, rawValue }) => ({ name: normalizeName(rawKey), value: rawValue }));
   const actionNames = params
     .filter(({ name }) => ACTION_PARAM_NAME.test(name))
     .map(({ value }) => normalizeName(value));

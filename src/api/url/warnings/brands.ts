@@ -116,15 +116,7 @@ export const BRANDS: Brand[] = [
   { domains: ['inpost.pl', 'inpost.eu'] },
   // Mail, documents and accounts
   {
-    domains: [
-      'google.com',
-      'google.de',
-      'google.fr',
-      'goo.gl',
-      'goo.gle',
-      'googleapis.com',
-      'googleusercontent.com',
-    ],
+    domains: ['google.com', 'google.de', 'google.fr', 'goo.gl', 'goo.gle', 'googleusercontent.com'],
   },
   { domains: ['gmail.com', 'googlemail.com'] },
   {
@@ -134,9 +126,12 @@ export const BRANDS: Brand[] = [
   { domains: ['outlook.com', 'hotmail.com'], names: ['outlook', 'hotmail'] },
   {
     domains: ['office.com', 'office365.com', 'onedrive.com'],
-    names: ['office365', 'onedrive', 'sharepoint'],
+    names: ['office365', 'office', 'onedrive', 'sharepoint'],
   },
-  { domains: ['apple.com', 'apple.co', 'apple.news'], names: ['apple', 'appleid', 'itunes'] },
+  {
+    domains: ['apple.com', 'apple.co', 'apple.news', 'cdn-apple.com'],
+    names: ['apple', 'appleid', 'itunes'],
+  },
   { domains: ['icloud.com'] },
   { domains: ['yahoo.com', 'yahoo.co.jp', 'ymail.com'] },
   { domains: ['aol.com'] },

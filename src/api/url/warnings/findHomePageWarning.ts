@@ -40,7 +40,7 @@ export function findHomePageWarning(
   finalUrl: ParsedUrl,
   earlierUrls: ParsedUrl[],
 ): UrlWarning | null {
-  return earlierUrls.some((url) => isDeepLink(url, finalUrl)) && isHomePage(finalUrl)
+  return isHomePage(finalUrl) && earlierUrls.some((url) => isDeepLink(url, finalUrl))
     ? { code: 'ended_on_home_page', severity: 'info', hostname: finalUrl.hostname }
     : null;
 }

@@ -46,8 +46,15 @@ function indexByTypoKey(entries: BrandName[]): Map<string, BrandName[]> {
   return index;
 }
 
+/** A skeleton has one reading per character, but "6" stands for "b" as well as for "g". */
+function getAlternativeReading(spelling: string): string {
+  return spelling.replaceAll('6', 'b').replaceAll('nn', 'm').replaceAll('uu', 'w');
+}
+
 function findLookalike(spelling: string): BrandName | undefined {
-  const entry = NAMES_BY_SKELETON.get(getSkeleton(spelling));
+  const entry =
+    NAMES_BY_SKELETON.get(getSkeleton(spelling)) ??
+    NAMES_BY_SKELETON.get(getSkeleton(getAlternativeReading(spelling)));
   if (entry === undefined || entry.name.length >= MIN_DISTINCTIVE_NAME_LENGTH) {
     return entry;
   }
@@ -67,7 +74,7 @@ export function matchBrandName(spelling: string): BrandNameMatch | null {
   if (exactEntry !== undefined) {
     return { ...exactEntry, kind: 'exact' };
   }
-  if (ORDINARY_WORDS.has(spelling)) {
+  if (ORDINARY_WORDS.has(spelling) || /^\d*$/.test(spelling)) {
     return null;
   }
   const lookalikeEntry = findLookalike(spelling);

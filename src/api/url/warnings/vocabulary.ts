@@ -15,6 +15,7 @@ export const SERVICE_KEYWORDS = parseWordList(`
   alerts notice update billing invoice payment payments refund renew renewal wallet claim reward
   rewards prize gift giveaway airdrop nitro appeal resolution track tracking delivery redelivery
   parcel package shipment customs sicherheit paket colis suivi livraison seguridad soporte
+  access notification notifications activate activation manage protect protection sso
 `);
 
 /** Words that are joined to a brand name and a keyword, and are no warning sign by themselves. */
@@ -25,7 +26,7 @@ export const NEUTRAL_AFFIXES = parseWordList(`
 
 /** Brand names that many unrelated sites use in their ordinary meaning, as in "visa-service". */
 export const GENERIC_BRAND_NAMES = parseWordList(`
-  allegro att booking citi fidelity ing kraken ledger outlook steam visa wise zoom
+  allegro att booking citi fidelity ing kraken ledger office outlook steam visa wise zoom
 `);
 
 /** English words and personal names that happen to be one typo away from a brand name. */
@@ -33,10 +34,10 @@ export const ORDINARY_WORDS = parseWordList(`
   adore allegra ample apples applied apply aver barclay belle booing bookings booming booting
   brooking case cease chafe chaise chased chaser chasm chaste chose cloud cooking dapple discard
   edger email finance gail gonzo grail hinted hooking horton interest inuit ledge ledges leger
-  lloyd lodger looking mail minted mobile mono morton nader nave navel naves never papal payday
-  phase postal revolt saver seam stead steak steal steamy stem stream stride strife strike strip
-  striped stripes strips strive team tinted titter tremor trevor tripe truest truism trust tunes
-  twister venom vented waver
+  lloyd lodger looking mail minted mobile mono morton nader nave navel naves never officer offices
+  papal payday phase postal revolt saver seam stead steak steal steamy stem stream stride strife
+  strike strip striped stripes strips strive team tinted titter tremor trevor tripe truest truism
+  trust tunes twister venom vented waver
 `);
 
 /** Suffixes under which a name costs nothing or next to nothing: registries, then free hosting. */
