@@ -37,8 +37,14 @@ describe.each([
     fc.assert(property, OPTIONS);
   });
 
-  it.each(['a.', '@', '(', '中'])('terminates on %j repeated to the maximum length', (unit) => {
-    const text = `${'https://'.padEnd(MAX_TEXT_LENGTH - 10, unit)}\nb.io`;
+  it.each([
+    ['', '-.'],
+    ['', '中.'],
+    ['https://', 'a.'],
+    ['https://', '@'],
+    ['See a.io/', '()'],
+  ])('terminates on %j and then %j repeated to the maximum length', (prefix, unit) => {
+    const text = `${prefix.padEnd(MAX_TEXT_LENGTH - 10, unit)}\nb.io`;
     expect(getUrls(text)).toEqual(['https://b.io']);
   });
 });

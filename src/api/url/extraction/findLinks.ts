@@ -8,13 +8,14 @@ import {
 import { findAuthority, type Authority } from './findAuthority';
 import { findPathEnd } from './findPathEnd';
 import { isSchemelessLink } from './isSchemelessLink';
+import { findMatchEnd } from './matchAt';
 import { removeMarkup } from './removeMarkup';
 
 const HOST_OR_SCHEME_PUNCTUATION = /[.:]\S/;
 // Browsers ignore these in a host, and mail clients insert them to wrap long links.
 const ZERO_WIDTH_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
 // QR code formats whose fields can contain spaces and host names.
-const NON_LINK_PAYLOAD = /^(?:WIFI:[A-Z]:|SMSTO:|MATMSG:)/i;
+const NON_LINK_PAYLOAD = /^(?:WIFI:[A-Z]:|SMSTO:|MATMSG:|geo:-?\d|bitcoin:\w+\?)/i;
 // Searching for the "." or ":" first skips the words that cannot contain a link.
 const CANDIDATE_WORD = /[.:](?=\S)(?<=(\S*))(\S*)/g;
 const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
@@ -72,14 +73,21 @@ function findLinksInWord(word: string, hasUnspacedProse: boolean): string[] {
     links.push(link);
     if (link.length > MAX_URL_LENGTH) {
       // The unmatched rest of the link can contain another, which must not be returned instead.
-      UNDELIMITED_TEXT.lastIndex = index;
-      UNDELIMITED_TEXT.test(word);
-      index = UNDELIMITED_TEXT.lastIndex;
+      index = findMatchEnd(UNDELIMITED_TEXT, word, index);
     }
   }
   return links;
 }
 
+/** Without CJK prose in the message, CJK characters at the end of a path belong to the path. */
+function containsUnspacedProse(text: string): boolean {
+  return (
+    UNSPACED_LETTER.test(text) &&
+    (CJK_PUNCTUATION.test(text) || UNSPACED_LETTER_OUTSIDE_PATH.test(text))
+  );
+}
+
+/** One word that starts with a link is that link, unless it is a list or a CJK sentence. */
 function isSingleLink(text: string): boolean {
   const authority = /\s/.test(text) ? null : findAuthority(text, 0);
   if (authority?.startIndex !== 0 || !isLinkStart(text, authority, true)) {
@@ -106,9 +114,7 @@ export function findLinks(input: string): string[] {
     return [text];
   }
 
-  const hasUnspacedProse =
-    UNSPACED_LETTER.test(text) &&
-    (CJK_PUNCTUATION.test(text) || UNSPACED_LETTER_OUTSIDE_PATH.test(text));
+  const hasUnspacedProse = containsUnspacedProse(text);
   return [...removeMarkup(text).matchAll(CANDIDATE_WORD)].flatMap(([, head = '', tail = '']) =>
     findLinksInWord(head + tail, hasUnspacedProse),
   );

@@ -1,5 +1,6 @@
 import { REBuilder } from 'linkify-it';
 import { MAX_URL_LENGTH } from '../normalizeUrl';
+import { findMatchEnd, matchAt } from './matchAt';
 import {
   LINK_DELIMITERS,
   LINK_START,
@@ -24,9 +25,12 @@ class PathPatternBuilder extends REBuilder {
     this.src_ZPCc = `${this.src_ZCc}|${this.src_P}`;
   }
 
-  /** Allows punctuation inside a word, as in "/wiki/Bose–Einstein". */
+  /** Allows punctuation that is followed by more of the link. */
   override get_path_extra(): RegExp {
-    return new RegExp(`[.?]+(?=[\\w/#%&=+~-])|[–’·・](?=[${SPACED_LETTERS}${UNSPACED_LETTERS}])|`);
+    const repeatedPunctuation = '[.?]+(?=[\\w/#%&=+~-])';
+    const nonAsciiPunctuation = `[^!-~${this.delimiters}](?=[${SPACED_LETTERS}${UNSPACED_LETTERS}])`;
+    const unpairedMarkInValue = `[()[\\]{}"'](?=[\\w%+-]*&\\w+=)`;
+    return new RegExp(`${repeatedPunctuation}|${nonAsciiPunctuation}|${unpairedMarkInValue}|`);
   }
 
   /** The inherited pattern ends a link before a pair of over 1,000 characters or 4 levels. */
@@ -51,32 +55,22 @@ const PLAIN_PATH = /[\w/?#%&=+~.-]*$/y;
 const UNSPACED_SEGMENT = new RegExp(`(?<=[/?#=&+:_-])[("]?(?!を)[${UNSPACED_LETTERS}]`, 'y');
 const OPENING_BRACKET = /[[{]/y;
 
-/** Returns the end of the match of the sticky `pattern` at `index`, or `index` if it fails. */
-function findMatchEnd(pattern: RegExp, word: string, index: number): number {
-  pattern.lastIndex = index;
-  return pattern.test(word) ? pattern.lastIndex : index;
-}
-
-function isMatchAt(pattern: RegExp, word: string, index: number): boolean {
-  return findMatchEnd(pattern, word, index) > index;
-}
-
 /**
  * Returns the end of the path, query and fragment that start at `pathIndex` in `word`, trailing
  * punctuation included. If `hasUnspacedProse` is true, CJK text can be the rest of the sentence.
  */
 export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: boolean): number {
-  if (!isMatchAt(PATH_START, word, pathIndex)) {
+  if (!matchAt(PATH_START, word, pathIndex)) {
     return pathIndex;
   }
-  if (isMatchAt(PLAIN_PATH, word, pathIndex)) {
+  if (matchAt(PLAIN_PATH, word, pathIndex)) {
     return word.length;
   }
   if (hasUnspacedProse) {
     const endIndex = findMatchEnd(PATH_BEFORE_UNSPACED_TEXT.get_path_validator(), word, pathIndex);
     const isRootPath = endIndex === pathIndex + 1;
     const hasMorePath =
-      isMatchAt(UNSPACED_SEGMENT, word, endIndex) || isMatchAt(OPENING_BRACKET, word, endIndex);
+      matchAt(UNSPACED_SEGMENT, word, endIndex) || matchAt(OPENING_BRACKET, word, endIndex);
     if (isRootPath || !hasMorePath) {
       return endIndex;
     }

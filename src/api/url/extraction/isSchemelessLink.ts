@@ -18,9 +18,11 @@ const WWW_PREFIX = /^www\./i;
 // Valid hosts that, in a sentence, more often mean something else.
 const PROSE_PATTERNS = [
   // A file name whose extension is also a top-level domain.
-  /\.(?:java|md|mov|py|sh|zip)$/i,
+  /(?<!\.(?:com|edu|gov|org))\.(?:java|md|mov|py|sh|zip)$/i,
   // A missing space between sentences, as in "Thanks.It works".
   /\.(?!Com$|Net$|Org$)[A-Z][a-z]+$/,
+  // A time or a list item, as in "5.pm" and "1.click".
+  /^1?\d\.(?!com$)[a-z]+$/i,
   // A version or section number.
   /^\d\.\d\.\d\.\d+$/,
 ];

@@ -13,11 +13,14 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/>[^<>]*<\/a>/gi, '> '],
   // JSON: https:\/\/example.com
   [/\\\//g, '/'],
+  // Contact QR code: MECARD:N:Name;URL:url;
+  [/;URL:([^\s;]+);/g, ' $1 '],
   // Defanged links in security reports: hxxps://example[.]com
   [/\[\.\]/g, '.'],
   [/hxxp(?=s?:)/gi, 'http'],
 ];
-const MARKUP_HINT = /[<[|\\"']|hxxp/i;
+// Text without any of these matches no replacement.
+const MARKUP_HINT = /[<[|\\"';]|hxxp/i;
 const CHARACTER_REFERENCE = /&#?\w+;/g;
 const TEMPLATE_MACRO = /=\{\{[^{}\n]*\}\}/g;
 

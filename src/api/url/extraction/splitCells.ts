@@ -5,8 +5,8 @@ export type TableLayout = {
   delimiter: string;
   /** A row with more cells than this can have the delimiter inside an unquoted link. */
   minColumnCount: number;
-  /** Few rows contain the delimiter, so it is inside a link unless the row shows otherwise. */
-  isDelimiterRare: boolean;
+  /** A delimiter after a link is part of that link, unless the row shows otherwise. */
+  isLikelySingleColumn: boolean;
 };
 
 const LINK_WITH_PATH = /^ *(?:https?:\/\/[^\s/?#]+|[^\s/?#]+\.[a-z]{2,})[/?#]\S*$/i;
@@ -38,7 +38,7 @@ function findLinkEnd(
   cells: string[],
   linkIndex: number,
   maxEndIndex: number,
-  isDelimiterRare: boolean,
+  isLikelySingleColumn: boolean,
 ): number {
   if (!LINK_WITH_PATH.test(cells[linkIndex] ?? '')) {
     return linkIndex + 1;
@@ -50,7 +50,7 @@ function findLinkEnd(
     const cell = cells[endIndex] ?? '';
     itemPattern =
       LIST_PATTERNS.find(({ linkEnd }) => linkEnd.test(previousCell))?.item ?? itemPattern;
-    const isFragment = isDelimiterRare
+    const isFragment = isLikelySingleColumn
       ? SINGLE_WORD.test(cell)
       : URL_SYNTAX.test(cell) || itemPattern?.test(cell);
     if (!isFragment || NEXT_LINK.test(cell)) {
@@ -62,7 +62,7 @@ function findLinkEnd(
 
 /** Splits one line into cells, keeping a link whole if it contains the delimiter unquoted. */
 export function splitCells(line: string, layout: TableLayout): string[] {
-  const { delimiter, minColumnCount, isDelimiterRare } = layout;
+  const { delimiter, minColumnCount, isLikelySingleColumn } = layout;
   const cells = parseCells(line, delimiter);
   // No link contains a tab, and a program that quotes cells also quotes links that need it.
   if (delimiter === '\t' || line.includes('"')) {
@@ -73,7 +73,12 @@ export function splitCells(line: string, layout: TableLayout): string[] {
   let index = 0;
   while (index < cells.length) {
     const reservedCellCount = Math.max(0, minColumnCount - joinedCells.length - 1);
-    const endIndex = findLinkEnd(cells, index, cells.length - reservedCellCount, isDelimiterRare);
+    const endIndex = findLinkEnd(
+      cells,
+      index,
+      cells.length - reservedCellCount,
+      isLikelySingleColumn,
+    );
     joinedCells.push(cells.slice(index, endIndex).join(delimiter));
     index = endIndex;
   }
