@@ -1,24 +1,21 @@
 import { throwIfCancelled } from '../http/runWithDeadline';
 import type { AnalysisOptions } from './analysisOptions';
-import type { AnalysisResult } from './analysisResult';
+import type { AnalysisResult, Hop } from './analysisResult';
 import { RequestAuthorizer } from './RequestAuthorizer';
 import { traceChain } from './traceChain';
 
 // These mean sign-in or a block, which GET would meet too.
 const ACCESS_STATUS_CODES = [401, 403, 429];
 
+function isFinalHttpError({ statusCode, redirectKind }: Hop): boolean {
+  const isHttpError = statusCode >= 400 && statusCode < 600;
+  return redirectKind === null && isHttpError && !ACCESS_STATUS_CODES.includes(statusCode);
+}
+
 /** Some servers redirect HEAD to an error page or into a loop, and answer GET normally. */
-function shouldRetraceWithGet({
-  hops,
-  status,
-  errorCode,
-  finalStatusCode,
-}: AnalysisResult): boolean {
-  const statusCode = finalStatusCode ?? 0;
-  const hasEndedInHttpError =
-    status === 'done' && statusCode >= 400 && !ACCESS_STATUS_CODES.includes(statusCode);
+function shouldRetraceWithGet({ hops, errorCode }: AnalysisResult): boolean {
   const hasFollowedHead = hops.some(({ method }) => method === 'HEAD');
-  return hasFollowedHead && (hasEndedInHttpError || errorCode === 'loop_detected');
+  return hasFollowedHead && (errorCode === 'loop_detected' || hops.some(isFinalHttpError));
 }
 
 /**

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { URL } from 'whatwg-url-minimum';
 import { parseHttpUrl, parseUrl } from './parseUrl';
 
 describe('parseUrl', () => {
@@ -16,6 +18,25 @@ describe('parseUrl', () => {
       expect(parseUrl(input)).toBeNull();
     },
   );
+
+  it('gives the components of the underlying parser for any ASCII URL', () => {
+    const getComponents = (url) =>
+      url && [url.href, url.origin, url.host, url.port, url.pathname, url.search, url.hash];
+    const hosts = fc.constantFrom('a.example', 'a_b.c-d.example', 'A.example', 'a.0x1', '1.2');
+    const suffixes = fc.string({
+      unit: fc.oneof(
+        fc.constantFrom('/', '/', '?', '#', '.', '%2e', 'a'),
+        fc.string({ maxLength: 1 }),
+      ),
+    });
+    const property = fc.property(hosts, suffixes, (host, suffix) => {
+      const input = `https://${host}${suffix}`;
+      const expectedUrl = URL.parse(input);
+      fc.pre(!/[^ -~]/.test(expectedUrl?.hostname ?? ''));
+      expect(getComponents(parseUrl(input))).toEqual(getComponents(expectedUrl));
+    });
+    fc.assert(property, { seed: 1, numRuns: 3000 });
+  });
 
   it('resolves a relative reference against the base URL', () => {
     expect(parseUrl('../c', 'https://a.example/a/b/').href).toBe('https://a.example/a/c');

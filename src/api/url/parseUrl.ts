@@ -23,6 +23,24 @@ const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const FORBIDDEN_HOST_CHARACTER = /[^!-~]|[#%/:<>?@[\\\]^|]/;
 const IDNA_OPTIONS = { checkBidi: true, checkJoiners: true };
 
+// An http or https URL with nothing that parsing would change: no userinfo, port, IP address,
+// upper-case host or character to encode.
+const PLAIN_URL =
+  /^(https?:)\/\/((?:[a-z\d_-]+\.)+[a-z][a-z\d-]*)(\/[\w!$%&()*+,./:;=@~-]*)?(\?[\w!$%&()*+,./:;=?@~-]+)?(#[\w!$%&()*+,./:;=?@~-]+)?$/;
+const DOT_SEGMENT_PREFIX = /\/(?:\.|%2e)/i;
+
+/** Most URLs are plain, and splitting one is many times faster than the parser without a JIT. */
+function splitPlainUrl(input: string): ParsedUrl | null {
+  const [, protocol, host, pathname = '/', search = '', hash = ''] = PLAIN_URL.exec(input) ?? [];
+  if (protocol === undefined || host === undefined || DOT_SEGMENT_PREFIX.test(pathname)) {
+    return null;
+  }
+  const origin = `${protocol}//${host}`;
+  const authority = { username: '', password: '', host, hostname: host, port: '' };
+  const href = origin + pathname + search + hash;
+  return { href, origin, protocol, ...authority, pathname, search, hash };
+}
+
 export function isHttpUrl(url: ParsedUrl): boolean {
   return url.protocol === 'https:' || url.protocol === 'http:';
 }
@@ -32,6 +50,11 @@ export function isHttpUrl(url: ParsedUrl): boolean {
  * an http or https URL is converted to punycode, which the underlying parser omits.
  */
 export function parseUrl(input: string, baseUrl?: string): ParsedUrl | null {
+  const plainUrl = splitPlainUrl(input);
+  if (plainUrl !== null) {
+    return plainUrl;
+  }
+
   const url = URL.parse(input, baseUrl);
   if (url === null || !isHttpUrl(url) || !NON_ASCII_CHARACTER.test(url.hostname)) {
     return url;

@@ -40,5 +40,8 @@ export function findProtectedUrl(finalUrl: ParsedUrl, hops: Hop[]): string | nul
   if (returnUrl !== null && returnUrl.host !== chain[signInIndex - 1]?.host) {
     return returnUrl.href;
   }
-  return hops[signInIndex - 1]?.url ?? null;
+  // Some sites show their sign-in form at the URL of the protected page.
+  const isFormAtPageUrl = finalUrl.pathname !== '/' && !chain.some(isSignInUrl);
+  const protectedHop = hops[signInIndex - 1] ?? (isFormAtPageUrl ? hops[0] : undefined);
+  return protectedHop?.url ?? null;
 }

@@ -42,6 +42,11 @@ export class BodyReader {
     return slice;
   }
 
+  /** Whether `readSlice` has another slice without a wait for the network. */
+  hasBufferedSlice(): boolean {
+    return this.bufferedBytes.length > 0 && this.byteCount < MAX_BODY_BYTE_LENGTH;
+  }
+
   cancelStream(): void {
     // This rejects if the stream has failed, which no longer matters.
     this.streamReader?.cancel().catch(() => undefined);

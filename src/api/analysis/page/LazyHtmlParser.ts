@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import type { PageCollector } from './PageCollector';
 
-// Longer than any match in `PageCollector.needsText`, so that one is found across two texts.
+// Longer than any metadata marker, so that one is found across two texts.
 const OVERLAP_LENGTH = 128;
 
 /**
@@ -18,25 +18,26 @@ export class LazyHtmlParser {
 
   constructor(collector: PageCollector) {
     this.collector = collector;
-    this.parser = new Parser(collector);
+    // The parser jumps over text that it need not decode. The collector decodes what it keeps.
+    this.parser = new Parser(collector, { decodeEntities: false, detachStrings: false });
   }
 
-  appendText(text: string): void {
+  /** `isMoreBuffered` says that more input follows without a wait for the network. */
+  appendText(text: string, isMoreBuffered: boolean): void {
     const searchedText = this.overlap + text;
     this.overlap = searchedText.slice(-OVERLAP_LENGTH);
     this.unparsedTexts.push(text);
-    this.isParsingRequired = this.collector.needsText(searchedText);
+    // Buffered input can show that the page is large, which makes its visible text irrelevant.
+    this.isParsingRequired =
+      (this.collector.needsVisibleText() && !isMoreBuffered) ||
+      this.collector.needsTagsIn(searchedText);
   }
 
   hasRequiredText(): boolean {
-    return this.isParsingRequired && this.unparsedTexts.length > 0;
+    return this.isParsingRequired && this.unparsedTexts.length > 0 && !this.collector.isComplete();
   }
 
   parseNextText(): void {
     this.parser.write(this.unparsedTexts.shift() ?? '');
-  }
-
-  endInput(): void {
-    this.parser.end();
   }
 }

@@ -3,18 +3,26 @@ type LinkedData = { author: string; publisher: string; datePublished: string };
 
 type JsonObject = Record<string, unknown>;
 
+// These bound the time that one page can block the UI.
+const MAX_JSON_LENGTH = 64 * 1024;
+const MAX_ITEM_COUNT = 20;
+
 // Other types, such as Review and Comment, have an author who is not the page's.
 const PAGE_TYPE = /(?:Article|Posting|Page|Report|Recipe|VideoObject)$/;
 
 /** JSON-LD allows an array wherever it allows one value. */
+function listItems(value: unknown): unknown[] {
+  return Array.isArray(value) ? value.slice(0, MAX_ITEM_COUNT) : [value];
+}
+
 function listObjects(value: unknown): JsonObject[] {
-  return [value]
-    .flat()
-    .filter((item): item is JsonObject => typeof item === 'object' && item !== null);
+  return listItems(value).filter(
+    (item): item is JsonObject => typeof item === 'object' && item !== null,
+  );
 }
 
 function listStrings(value: unknown): string[] {
-  return [value].flat().filter((item) => typeof item === 'string');
+  return listItems(value).filter((item) => typeof item === 'string');
 }
 
 function parseNodes(json: string): JsonObject[] {
@@ -35,7 +43,10 @@ function joinNames(entities: unknown, nodesById: Map<unknown, JsonObject>): stri
 
 /** Reads schema.org attribution from the texts of `<script type="application/ld+json">` elements. */
 export function parseLinkedData(jsonTexts: string[]): LinkedData {
-  const nodes = jsonTexts.flatMap(parseNodes);
+  const nodes = jsonTexts
+    .slice(0, MAX_ITEM_COUNT)
+    .filter((json) => json.length <= MAX_JSON_LENGTH)
+    .flatMap(parseNodes);
   const nodesById = new Map(
     nodes.filter((node) => '@id' in node).map((node) => [node['@id'], node]),
   );

@@ -42,12 +42,13 @@ async function parsePage(url: string, reader: BodyReader, charset: string): Prom
       break;
     }
     collector.setByteCount(reader.byteCount);
-    await runInTimeSlice(() => parser.appendText(decoder.decode(slice, { stream: true })));
+    await runInTimeSlice(() =>
+      parser.appendText(decoder.decode(slice, { stream: true }), reader.hasBufferedSlice()),
+    );
     while (parser.hasRequiredText()) {
       await runInTimeSlice(() => parser.parseNextText());
     }
   }
-  parser.endInput();
   return runInTimeSlice(() => collector.buildPage());
 }
 

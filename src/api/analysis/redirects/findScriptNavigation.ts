@@ -3,6 +3,7 @@ import { MAX_REDIRECT_DELAY_MS } from './resolveTarget';
 import {
   canExit,
   evaluateProduct,
+  getCalledFunction,
   getGlobalPath,
   getStringLiteral,
   parseStatements,
@@ -112,7 +113,7 @@ class NavigationVisitor {
     } else if (JQUERY_READY_FUNCTIONS.includes(path)) {
       this.visitFunction(firstArgument, delayMs + MIN_CALLBACK_DELAY_MS);
     } else {
-      this.visitFunction(call.callee, delayMs);
+      this.visitFunction(getCalledFunction(call), delayMs);
     }
   }
 

@@ -32,7 +32,7 @@ const FORBIDDEN_PROTOCOLS = [
 ];
 
 export function resolveTarget(reference: string, baseUrl: string): RedirectTarget {
-  const parsedUrl = parseUrl(reference, baseUrl);
+  const parsedUrl = reference.length > MAX_TARGET_BYTE_LENGTH ? null : parseUrl(reference, baseUrl);
   const isValid =
     parsedUrl !== null &&
     !FORBIDDEN_PROTOCOLS.includes(parsedUrl.protocol) &&

@@ -1,4 +1,4 @@
-import { parse, type AnyNode } from 'acorn';
+import { parse, type AnyNode, type CallExpression } from 'acorn';
 
 // These objects all expose the page's `location`, and the window's globals need no prefix.
 const GLOBAL_OBJECT_PREFIX = /^(?:(?:window|self|top|parent|globalThis|document)\.)+/;
@@ -51,6 +51,13 @@ function getAccessPath(node: AnyNode): string {
 /** Returns "location.href" for `window.top['location'].href`, and "$().ready" for `$(x).ready`. */
 export function getGlobalPath(node: AnyNode): string {
   return getAccessPath(node).replace(GLOBAL_OBJECT_PREFIX, '');
+}
+
+/** Returns `f` for `f()`, `f.call()` and `f.apply()`. */
+export function getCalledFunction({ callee }: CallExpression): AnyNode {
+  const isIndirect =
+    callee.type === 'MemberExpression' && /\.(?:call|apply)$/.test(getAccessPath(callee));
+  return isIndirect ? callee.object : callee;
 }
 
 /** Whether `node` can leave its function, which makes the statements after it conditional. */

@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { findScriptNavigation } from './findScriptNavigation';
+
+describe('findScriptNavigation', () => {
+  it.each([
+    'location = "/a"',
+    "window.location.href = '/a';",
+    'document.location = `/a`',
+    'window.top["location"].assign("/a")',
+    'window.opener = null; location.replace("\\/\\u0061")',
+    '<!--\nself.location = "/a"\n//-->',
+    'if (window.log) log()\nlocation = "/a"',
+    '!function () { track(), location = "/a" }()',
+    '(function () { location = "/a" }).call(this)',
+    'try { location.replace("/a") } catch (error) { location = "/b" }',
+    'setTimeout(() => location = "/a", 3000)',
+    'setTimeout("location = \'/a\'", 500)',
+    'setTimeout(leave, 10 * 1000); function leave() { location = "/a" }',
+    'const leave = () => { location = "/a" }; leave()',
+    'window.onload = function () { location = "/a" }',
+    'document.addEventListener("DOMContentLoaded", () => { location = "/a" })',
+    '$(document).ready(function () { location = "/a" })',
+    'location = "/b"; location = "/a"',
+    'setTimeout(() => location = "/b", 500); location = "/a"',
+  ])('reads the literal target of: %s', (script) => {
+    expect(findScriptNavigation([script])).toEqual({ reference: '/a' });
+  });
+
+  it.each([
+    'location = "/a" + id',
+    'location.replace(atob("L2E="))',
+    'location.href = `/${path}`',
+    'location.href += "/a"',
+    'location.href = target',
+  ])('reports a computed target for: %s', (script) => {
+    expect(findScriptNavigation([script])).toEqual({ reference: null });
+  });
+
+  it.each([
+    'if (isMobile) location = "/a"',
+    'if (isMobile) { render() } else { location = "/a" }',
+    'isMobile && (location = "/a")',
+    'isMobile ? location.replace("/a") : render()',
+    '(function () { if (isSignedIn) return; location = "/a" })()',
+    'try { render() } catch (error) { location = "/a" }',
+    'button.onclick = () => { location = "/a" }',
+    'addEventListener("click", () => { location = "/a" })',
+    'function leave() { location = "/a" }',
+    'setTimeout(() => { location = "/a" }, 15 * 60 * 1000)',
+    '// location = "/a"',
+    'log("location = \'/a\'")',
+    'event.location = "/a"',
+    'location.hash = "/a"',
+    'location = "/a" }',
+    'function repeat() { repeat() } repeat(location)',
+  ])('finds no navigation in: %s', (script) => {
+    expect(findScriptNavigation([script])).toBeNull();
+  });
+
+  it('reads a script that follows one with a syntax error', () => {
+    expect(findScriptNavigation(['{', 'location = "/a"'])).toEqual({ reference: '/a' });
+  });
+
+  it.each(['('.repeat(16_000), '.a'.repeat(8000) + '()'])(
+    'survives deeply nested script %#',
+    (nesting) => {
+      expect(findScriptNavigation([`location${nesting}`])).toBeNull();
+    },
+  );
+
+  it('reads no target other than the literal from any sequence of tokens', () => {
+    const tokens = [
+      'location',
+      '="/a"',
+      '.href',
+      '(',
+      ')',
+      '{',
+      '}',
+      ';',
+      'f',
+      'function f()',
+      '=>',
+      'setTimeout',
+      'if(f)',
+      ' ',
+    ];
+    const property = fc.property(fc.string({ unit: fc.constantFrom(...tokens) }), (script) => {
+      expect(findScriptNavigation([script])?.reference ?? '/a').toBe('/a');
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});
