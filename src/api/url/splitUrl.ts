@@ -40,8 +40,9 @@ function parseHostname(origin: string): string {
   return hostname.endsWith('.') ? hostname.slice(0, -1) : hostname;
 }
 
-/** Returns the host that a browser would request for `origin`, or "" if it is not a web address. */
-export function getHostname(origin: string): string {
+/** Returns the host that a browser would request for `url`, or "" if it is not a web address. */
+export function getHostname(url: string): string {
+  const { origin } = splitUrl(url);
   // The parser would return the host of a canonical origin unchanged, at many times the cost.
   const hostname = CANONICAL_ORIGIN.exec(origin)?.[1] ?? parseHostname(origin);
   return hostname.length > MAX_HOSTNAME_LENGTH ? '' : hostname;

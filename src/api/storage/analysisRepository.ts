@@ -1,0 +1,41 @@
+import type { KeyValueStorage } from '../services';
+import { analysisSchema, type Analysis } from './analysisSchema';
+import { readRecords } from './readRecords';
+import { serializeRecord } from './recordFormat';
+
+const KEY_PREFIX = 'analysis:';
+// SQLite on Android accepts at most 999 variables in one statement.
+const MAX_KEYS_PER_REMOVAL = 900;
+
+/** Keys sort by `createdAt`, so the history needs no index. */
+export function getAnalysisKey({ createdAt, id }: Pick<Analysis, 'createdAt' | 'id'>): string {
+  return `${KEY_PREFIX}${createdAt}:${id}`;
+}
+
+/** Stores each analysis, with its hops and security checks, under one key. */
+export function createAnalysisRepository(storage: KeyValueStorage) {
+  return {
+    /** Resolves with the keys of all analyses, newest first. */
+    async listKeys(): Promise<string[]> {
+      const keys = await storage.getAllKeys();
+      return keys
+        .filter((key) => key.startsWith(KEY_PREFIX))
+        .sort()
+        .reverse();
+    },
+
+    readAnalyses(keys: string[]) {
+      return readRecords(storage, keys, analysisSchema);
+    },
+
+    writeAnalysis(analysis: Analysis): Promise<void> {
+      return storage.setItem(getAnalysisKey(analysis), serializeRecord(analysis));
+    },
+
+    async removeAnalyses(keys: string[]): Promise<void> {
+      for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_REMOVAL) {
+        await storage.removeMany(keys.slice(offset, offset + MAX_KEYS_PER_REMOVAL));
+      }
+    },
+  };
+}
