@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
   'expo[^/]*',
   'htmlparser2',
   'p-limit',
+  'pretty-bytes',
   'react-native[^/]*',
   'yocto-queue',
 ];
@@ -32,7 +33,10 @@ function createScreenProject(platform) {
     },
     transformIgnorePatterns,
     setupFiles: [...reactNativePreset.setupFiles, '<rootDir>/test/setup/phoneGlobals.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsoleOutput.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/failOnConsoleOutput.ts',
+      '<rootDir>/test/setup/screenTests.ts',
+    ],
   };
 }
 

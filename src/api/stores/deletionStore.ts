@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+import type { HistoryStore } from './historyStore';
+import type { SnackbarStore } from './snackbarStore';
+
+export const UNDO_PERIOD_MS = 5000;
+
+type DeletionState = {
+  /** The keys that lists must not show: those that can be restored and those being removed. */
+  hiddenKeys: string[];
+  /** The keys that Undo restores. Storage is not touched until the undo period ends. */
+  undoableKeys: string[];
+  /** Hides the entry and restarts the undo period. */
+  deleteEntry(key: string): void;
+  undoDeletions(): void;
+  clearHistory(): Promise<void>;
+};
+
+export function createDeletionStore(history: HistoryStore, snackbar: SnackbarStore) {
+  let commitTimer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<DeletionState>((set, get) => {
+    function endUndoPeriod(): string[] {
+      const { undoableKeys } = get();
+      clearTimeout(commitTimer);
+      set({ undoableKeys: [] });
+      return undoableKeys;
+    }
+
+    function unhideKeys(keys: string[]): void {
+      set({ hiddenKeys: get().hiddenKeys.filter((key) => !keys.includes(key)) });
+    }
+
+    async function commitRemoval(removeKeys: (keys: string[]) => Promise<void>): Promise<void> {
+      const keys = endUndoPeriod();
+      try {
+        await removeKeys(keys);
+      } catch {
+        snackbar.getState().showMessage("Couldn't delete from history. Try again.");
+      }
+      unhideKeys(keys);
+    }
+
+    return {
+      hiddenKeys: [],
+      undoableKeys: [],
+
+      deleteEntry(key) {
+        const { hiddenKeys, undoableKeys } = get();
+        if (hiddenKeys.includes(key)) {
+          return;
+        }
+        set({ hiddenKeys: [...hiddenKeys, key], undoableKeys: [...undoableKeys, key] });
+        clearTimeout(commitTimer);
+        commitTimer = setTimeout(
+          () => commitRemoval(history.getState().removeAnalyses),
+          UNDO_PERIOD_MS,
+        );
+      },
+
+      undoDeletions: () => unhideKeys(endUndoPeriod()),
+
+      clearHistory: () => commitRemoval(history.getState().removeAllAnalyses),
+    };
+  });
+}

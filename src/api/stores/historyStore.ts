@@ -1,0 +1,110 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '../services';
+import { createAnalysisRepository, getAnalysisKey } from '../storage/analysisRepository';
+import type { Analysis } from '../storage/analysisSchema';
+import { createHistoryEntry, upsertEntry, type HistoryEntry } from '../storage/historyEntry';
+
+export const HISTORY_PAGE_SIZE = 50;
+
+type HistoryState = {
+  /** The entries loaded so far, newest first. */
+  entries: HistoryEntry[];
+  /** 'partial' means that older entries remain to be loaded. */
+  loadStatus: 'initial' | 'partial' | 'complete' | 'failed';
+  unreadableCount: number;
+  /** Loads page by page until `entries` holds `entryCount` entries or the whole history. */
+  loadEntries(entryCount: number): Promise<void>;
+  /** Resolves with the readable analyses among `keys`, in order. */
+  readAnalyses(keys: string[]): Promise<Analysis[]>;
+  /** Resolves with false if the user has deleted this analysis. Rejects if the write fails. */
+  writeAnalysis(analysis: Analysis): Promise<boolean>;
+  removeAnalyses(keys: string[]): Promise<void>;
+  removeAllAnalyses(): Promise<void>;
+};
+
+export function createHistoryStore(services: Services) {
+  const repository = createAnalysisRepository(services.storage);
+  // Operations run one at a time, so that a write cannot overtake a removal or a page read.
+  const enqueue = pLimit(1);
+  const removedKeys = new Set<string>();
+  // The stored keys that are older than the last entry. Null until the keys are listed.
+  let unloadedKeys: string[] | null = null;
+
+  return createStore<HistoryState>((set, get) => {
+    function needsEntries(entryCount: number): boolean {
+      return get().loadStatus !== 'complete' && get().entries.length < entryCount;
+    }
+
+    async function loadPage(entryCount: number): Promise<void> {
+      if (!needsEntries(entryCount)) {
+        return;
+      }
+      unloadedKeys ??= await repository.listKeys();
+      const pageSize = Math.min(HISTORY_PAGE_SIZE, entryCount - get().entries.length);
+      const page = await repository.readAnalyses(unloadedKeys.splice(0, pageSize));
+      set({
+        entries: get().entries.concat(page.records.map(createHistoryEntry)),
+        unreadableCount: get().unreadableCount + page.unreadableCount,
+        loadStatus: unloadedKeys.length === 0 ? 'complete' : 'partial',
+      });
+    }
+
+    async function removeKeys(keys: string[]): Promise<void> {
+      await repository.removeAnalyses(keys);
+      keys.forEach((key) => removedKeys.add(key));
+      unloadedKeys &&= unloadedKeys.filter((key) => !removedKeys.has(key));
+      set({ entries: get().entries.filter((entry) => !removedKeys.has(entry.key)) });
+    }
+
+    return {
+      entries: [],
+      loadStatus: 'initial',
+      unreadableCount: 0,
+
+      async loadEntries(entryCount) {
+        try {
+          while (needsEntries(entryCount)) {
+            await enqueue(() => loadPage(entryCount));
+          }
+        } catch {
+          set({ loadStatus: 'failed' });
+        }
+      },
+
+      async readAnalyses(keys) {
+        const analyses = [];
+        for (let offset = 0; offset < keys.length; offset += HISTORY_PAGE_SIZE) {
+          const pageKeys = keys.slice(offset, offset + HISTORY_PAGE_SIZE);
+          const page = await enqueue(() => repository.readAnalyses(pageKeys));
+          analyses.push(...page.records);
+        }
+        return analyses;
+      },
+
+      writeAnalysis: (analysis) =>
+        enqueue(async () => {
+          const key = getAnalysisKey(analysis);
+          if (removedKeys.has(key)) {
+            return false;
+          }
+          await repository.writeAnalysis(analysis);
+          if (unloadedKeys !== null && !unloadedKeys.includes(key)) {
+            set({ entries: upsertEntry(get().entries, createHistoryEntry(analysis)) });
+          }
+          return true;
+        }),
+
+      removeAnalyses: (keys) => enqueue(() => removeKeys(keys)),
+
+      removeAllAnalyses: () =>
+        enqueue(async () => {
+          await removeKeys(await repository.listKeys());
+          unloadedKeys = [];
+          set({ unreadableCount: 0, loadStatus: 'complete' });
+        }),
+    };
+  });
+}
+
+export type HistoryStore = ReturnType<typeof createHistoryStore>;

@@ -1,0 +1,76 @@
+import { createStore } from 'zustand/vanilla';
+import { assessUrl } from '../security/assessment';
+import { MAX_URL_LENGTH, normalizeUrl, trimInvisible } from '../url/normalizeUrl';
+import { parseLinkInput, type LinkInputErrorCode } from '../url/parseLinkInput';
+import type { AnalysisRegistry } from './analysisRegistry';
+import type { SettingsStore } from './settingsStore';
+
+// Rejected text up to this length goes into the field, where the user can correct it.
+const MAX_FIELD_TEXT_LENGTH = 2 * MAX_URL_LENGTH;
+
+export type TextSource = 'field' | 'paste' | 'share' | 'scan' | 'deep_link';
+
+/** A text with several links, which waits for the user to choose one. */
+export type LinkChoice = { urls: string[]; isAmbiguous: boolean; text: string; source: TextSource };
+
+type LinkInputState = {
+  /** The content of Home's field. */
+  fieldText: string;
+  errorCode: LinkInputErrorCode | null;
+  linkChoice: LinkChoice | null;
+  setFieldText(fieldText: string): void;
+  /** Returns the id of the analysis that it started, or null if the text waits on Home. */
+  receiveText(text: string, source: TextSource): string | null;
+  /** Like `receiveText`, for a normalized URL. */
+  receiveUrl(url: string, source: TextSource, inputUrl?: string): string | null;
+  dismissLinkChoice(): void;
+};
+
+export function createLinkInputStore(analyses: AnalysisRegistry, settings: SettingsStore) {
+  function shouldStartAnalysis(url: string, source: TextSource): boolean {
+    switch (source) {
+      case 'field':
+        return true;
+      case 'share':
+      case 'scan':
+        return settings.getState().hasSeenVisitNotice && assessUrl(url).riskLevel !== 'danger';
+      // Any web page can open a deep link, so it never causes a request.
+      case 'deep_link':
+      case 'paste':
+        return false;
+    }
+  }
+
+  return createStore<LinkInputState>((set, get) => ({
+    fieldText: '',
+    errorCode: null,
+    linkChoice: null,
+
+    setFieldText: (fieldText) => set({ fieldText, errorCode: null, linkChoice: null }),
+
+    receiveText(text, source) {
+      const input = parseLinkInput(text);
+      if (input.status === 'invalid') {
+        const fieldText = text.length <= MAX_FIELD_TEXT_LENGTH ? text : get().fieldText;
+        set({ fieldText, errorCode: input.errorCode, linkChoice: null });
+        return null;
+      }
+
+      const { urls, isAmbiguous = false } = input;
+      if (urls.length > 1) {
+        set({ errorCode: null, linkChoice: { urls, isAmbiguous, text, source } });
+        return null;
+      }
+      const [url] = urls;
+      const isTypedLink = source === 'field' && normalizeUrl(text) === url;
+      return get().receiveUrl(url, source, isTypedLink ? trimInvisible(text) : url);
+    },
+
+    receiveUrl(url, source, inputUrl = url) {
+      get().setFieldText(inputUrl);
+      return shouldStartAnalysis(url, source) ? analyses.startAnalysis(url, inputUrl) : null;
+    },
+
+    dismissLinkChoice: () => set({ linkChoice: null }),
+  }));
+}
