@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { assessUrl } from '../../api/security/assessment';
+import { formatCount } from '../../api/text/formatCount';
+import { AppDialog } from '../../components/AppDialog';
+import { Button } from '../../components/Button';
+import { RiskBadge } from '../../components/RiskBadge';
+import { SecondaryText } from '../../components/SecondaryText';
+import { UrlText } from '../../components/UrlText';
+import { MIN_TARGET_SIZE, radius, spacing, useAppTheme } from '../../theme';
+import { useStores } from '../AppContext';
+import { useAppNavigation } from '../navigation';
+
+const PAGE_SIZE = 20;
+
+function LinkOptions({ urls, onChoose }: { urls: string[]; onChoose(url: string): void }) {
+  const { colors } = useAppTheme();
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  return (
+    <View style={styles.options}>
+      {urls.slice(0, shownCount).map((url) => (
+        <TouchableRipple
+          key={url}
+          role="button"
+          onPress={() => onChoose(url)}
+          borderless
+          style={[styles.option, { backgroundColor: colors.surfaceVariant }]}
+        >
+          <View style={styles.optionContent}>
+            <UrlText url={url} variant="excerpt" />
+            <RiskBadge riskLevel={assessUrl(url).riskLevel} />
+          </View>
+        </TouchableRipple>
+      ))}
+      {shownCount < urls.length && (
+        <Button label="Show more" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+      )}
+    </View>
+  );
+}
+
+/** `analysisId` is null if the chosen link waits in the field. */
+type Props = { onChoose(analysisId: string | null): void };
+
+export function LinkChoiceDialog({ onChoose }: Props) {
+  const { linkChoice, receiveUrl, dismissLinkChoice } = useStore(useStores().linkInput);
+  const navigation = useAppNavigation();
+  if (linkChoice === null) {
+    return null;
+  }
+  const { urls, isAmbiguous, text, source } = linkChoice;
+
+  function checkAll() {
+    dismissLinkChoice();
+    navigation.navigate('Batch', { text });
+  }
+
+  return (
+    <AppDialog
+      title="Choose a link"
+      onDismiss={dismissLinkChoice}
+      actions={<Button label="Cancel" onPress={dismissLinkChoice} />}
+    >
+      {isAmbiguous ? (
+        <SecondaryText>
+          This text has a space, so the link could end in more than one place.
+        </SecondaryText>
+      ) : (
+        <>
+          <SecondaryText>This text has {formatCount(urls.length, 'link')}.</SecondaryText>
+          <Button label="Check all" icon="format-list-checks" variant="tonal" onPress={checkAll} />
+        </>
+      )}
+      <LinkOptions urls={urls} onChoose={(url) => onChoose(receiveUrl(url, source))} />
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  option: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: radius.control },
+  // Selectable text would take the press on Android.
+  optionContent: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    padding: spacing.md,
+    pointerEvents: 'none',
+  },
+});
