@@ -1,0 +1,43 @@
+/** The links beside the phone frame. `sampleRoutes.ts` answers their ".example" hosts. */
+export const SAMPLE_LINKS: { label: string; text: string }[] = [
+  { label: 'Two redirects', text: 'https://short.example/sale' },
+  { label: 'Article', text: 'https://short.example/tides' },
+  { label: 'Refresh and script', text: 'https://short.example/mixed' },
+  { label: 'Loop', text: 'https://loop.example/a' },
+  { label: 'Slow page', text: 'https://short.example/slow' },
+  { label: 'Timeout', text: 'https://slow.example/never' },
+  { label: 'Broken link', text: 'https://short.example/gone' },
+  { label: 'Lookalike', text: 'https://short.example/parcel' },
+  { label: 'PDF', text: 'https://short.example/report' },
+  { label: 'App package', text: 'https://short.example/update' },
+  { label: 'App link', text: 'https://short.example/app' },
+  { label: 'Invalid redirect', text: 'https://short.example/script' },
+  { label: 'Sign-in page', text: 'https://docs.example/d/q3-plan' },
+  { label: 'Bot challenge', text: 'https://tickets.example/tour' },
+  { label: 'One-time link', text: 'https://short.example/welcome' },
+  { label: 'Lost tag', text: 'https://shop.example/register?utm_source=ads&utm_medium=paid' },
+  { label: 'Depends on device', text: 'https://short.example/get' },
+  {
+    label: 'Wrapped link',
+    text: 'https://eur01.safelinks.protection.outlook.com/?url=https%3A%2F%2Fshort.example%2Fsale&reserved=0',
+  },
+  {
+    label: 'Message with two links',
+    text: 'Storm closes schools https://short.example/tides and your parcel is waiting: https://short.example/parcel.',
+  },
+  {
+    label: 'Spreadsheet',
+    text: [
+      'Channel\tLink',
+      'Newsletter\thttps://short.example/sale',
+      'Search ads\thttps://shop.example/register?utm_source=ads&utm_medium=paid',
+      'Press\thttps://short.example/tides',
+      'Poster\thttps://short.example/gone',
+      'SMS\thttps://short.example/parcel',
+      'Onboarding\thttps://short.example/welcome',
+      'Partner\thttps://loop.example/a',
+      'Video\thttps://short.example/slow',
+      'Reminder\thttps://short.example/sale',
+    ].join('\n'),
+  },
+];

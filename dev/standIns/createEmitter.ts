@@ -1,0 +1,13 @@
+import type { Unsubscribe } from '../../src/api/services';
+
+export function createEmitter<Event>() {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    hasListeners: () => listeners.size > 0,
+    emit: (event: Event) => listeners.forEach((listener) => listener(event)),
+    subscribe(listener: (event: Event) => void): Unsubscribe {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
