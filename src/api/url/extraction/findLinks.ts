@@ -30,6 +30,15 @@ const FIRST_EMBEDDED_LINK = new RegExp(`(?:=|([,;|>]|[^!-~]))${LINK_START}`, 'i'
 const ASCII_TEXT = /^[!-~]*$/;
 const AUTHORITY_TERMINATOR = /^(?:[。．｡][a-z]+)*(?:$|[/\\?#])/;
 
+function findCandidateWords(text: string): string[] {
+  const words = [];
+  let match;
+  while ((match = CANDIDATE_WORD.exec(text)) !== null) {
+    words.push(`${match[1]}${match[2]}`);
+  }
+  return words;
+}
+
 function isLinkStart(word: string, authority: Authority, isWholeText: boolean): boolean {
   const { startIndex, endIndex, hasScheme } = authority;
   return (
@@ -115,7 +124,7 @@ export function findLinks(input: string): string[] {
   }
 
   const hasUnspacedProse = containsUnspacedProse(text);
-  return [...removeMarkup(text).matchAll(CANDIDATE_WORD)].flatMap(([, head = '', tail = '']) =>
-    findLinksInWord(head + tail, hasUnspacedProse),
+  return findCandidateWords(removeMarkup(text)).flatMap((word) =>
+    findLinksInWord(word, hasUnspacedProse),
   );
 }

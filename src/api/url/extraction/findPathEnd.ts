@@ -50,7 +50,7 @@ const PATH_BEFORE_UNSPACED_TEXT = new PathPatternBuilder(
 );
 const PATH_START = /[/?#]/y;
 // Most paths reach the end of their word without a character that the grammar has to decide on.
-const PLAIN_PATH = /[\w/?#%&=+~.-]*$/y;
+const PLAIN_PATH = /[\w/?#%&=+~.-]+(?=\)?[.,]?$)/y;
 // A separator announces more path, as in "/wiki/東京". No Japanese word starts with the particle を.
 const UNSPACED_SEGMENT = new RegExp(`(?<=[/?#=&+:_-])[("]?(?!を)[${UNSPACED_LETTERS}]`, 'y');
 const OPENING_BRACKET = /[[{]/y;
@@ -63,8 +63,9 @@ export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: b
   if (!matchAt(PATH_START, word, pathIndex)) {
     return pathIndex;
   }
-  if (matchAt(PLAIN_PATH, word, pathIndex)) {
-    return word.length;
+  const plainPathEndIndex = findMatchEnd(PLAIN_PATH, word, pathIndex);
+  if (plainPathEndIndex > pathIndex) {
+    return plainPathEndIndex;
   }
   if (hasUnspacedProse) {
     const endIndex = findMatchEnd(PATH_BEFORE_UNSPACED_TEXT.get_path_validator(), word, pathIndex);
