@@ -27,6 +27,8 @@ type Attributes = Partial<Record<string, string>>;
 type CapturedElement = { kind: 'title' | 'script' | 'linked_data'; text: string };
 
 const MAX_MINIMAL_BYTE_LENGTH = 16 * 1024;
+// Each one costs a URL parse, and a page has room for thousands.
+const MAX_REFRESH_TAG_COUNT = 10;
 const COLLECTED_ELEMENTS = new Set(['base', 'body', 'input', 'link', 'meta', 'script', 'title']);
 const JAVASCRIPT_TYPE = /^(?:|module|(?:text|application)\/(?:x-)?(?:java|ecma)script)$/;
 
@@ -44,6 +46,7 @@ export class PageCollector implements Partial<Handler> {
   private noscriptRefreshTarget: RedirectTarget | null = null;
   private capturedElement: CapturedElement | null = null;
   private hasHeadEnded = false;
+  private refreshTagCount = 0;
   private passwordFieldCount = 0;
   private isLarge = false;
   private isInsideCollectedTag = false;
@@ -130,7 +133,10 @@ export class PageCollector implements Partial<Handler> {
         }
         break;
       case 'base':
-        this.declaredBaseUrl ??= resolveHref(decodeAttribute(attributes.href), this.url);
+        if (attributes.href !== undefined) {
+          this.declaredBaseUrl ??=
+            resolveHref(decodeAttribute(attributes.href), this.url) ?? this.url;
+        }
         break;
       case 'title':
         if (!this.content.isInside('svg') && !this.content.isInside('math')) {
@@ -163,7 +169,8 @@ export class PageCollector implements Partial<Handler> {
 
   private collectRefresh(content: string): void {
     const reference = parseRefresh(content);
-    if (reference === null) {
+    this.refreshTagCount += 1;
+    if (reference === null || this.refreshTagCount > MAX_REFRESH_TAG_COUNT) {
       return;
     }
     const location = { url: this.url, baseUrl: this.getBaseUrl() };
