@@ -11,6 +11,8 @@ export const UTM_KEYS = [
   'utm_id',
 ] as const;
 
+export type UtmKey = (typeof UTM_KEYS)[number];
+
 export type CampaignTag = { key: string; value: string };
 
 export type CampaignHint = {

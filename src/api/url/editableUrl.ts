@@ -40,6 +40,11 @@ export function parseEditableUrl(url: string): EditableUrl {
   };
 }
 
+/** Whether the row was added, or differs from the row as parsed. */
+export function isEdited({ key, value, original }: QueryParam): boolean {
+  return key !== original?.key || value !== original.value;
+}
+
 /** Whether an added or edited key is empty. A key that was parsed empty, as in "?=x", is valid. */
 export function isKeyMissing({ key, original }: QueryParam): boolean {
   return key !== original?.key && key.trim() === '';
@@ -52,10 +57,11 @@ export function isKeyMissing({ key, original }: QueryParam): boolean {
 export function splitBase(editableUrl: EditableUrl): EditableUrl {
   const enteredUrl = parseEditableUrl(trimInvisible(editableUrl.base));
   const enteredKeys = new Set(enteredUrl.params.map(({ key }) => key));
+  // Below 0 and below the first row, to sort before both the removed and the existing rows.
+  const firstOrder = Math.min(0, editableUrl.params[0]?.order ?? 0) - enteredUrl.params.length;
   const enteredParams = enteredUrl.params.map((param, index) => ({
     ...param,
-    // Negative, to sort before the existing rows.
-    order: index - enteredUrl.params.length,
+    order: firstOrder + index,
   }));
   return {
     ...editableUrl,

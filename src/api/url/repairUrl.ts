@@ -1,4 +1,5 @@
 import { isCampaignTagKey } from './campaignTags';
+import { buildUrl, isKeyMissing, parseEditableUrl, type EditableUrl } from './editableUrl';
 import { splitSearch, splitUrl } from './splitUrl';
 
 const URL_REPAIRS = ['escaped_ampersand', 'tags_in_fragment'] as const;
@@ -59,4 +60,16 @@ export function applyUrlRepair(url: string, repair: UrlRepair): string {
 
 export function findUrlRepairs(url: string): UrlRepair[] {
   return URL_REPAIRS.filter((repair) => applyUrlRepair(url, repair) !== url);
+}
+
+/** The editor's form of `applyUrlRepair`. Rows whose key is missing are kept, at the end. */
+export function repairEditableUrl(editableUrl: EditableUrl, repair: UrlRepair): EditableUrl {
+  const repairedUrl = parseEditableUrl(applyUrlRepair(buildUrl(editableUrl), repair));
+  const keyedParams = editableUrl.params.filter((param) => !isKeyMissing(param));
+  // A repair only rewrites and appends rows, so each index keeps the `order` that Undo relies on.
+  const params = repairedUrl.params.map((param, index) => ({
+    ...param,
+    order: keyedParams[index]?.order,
+  }));
+  return { ...repairedUrl, params: [...params, ...editableUrl.params.filter(isKeyMissing)] };
 }

@@ -1,4 +1,4 @@
-import { readCampaignTags } from './campaignTags';
+import { isCampaignTagKey, readCampaignTags } from './campaignTags';
 import { parseEditableUrl } from './editableUrl';
 import { groupValuesByKey } from './groupValuesByKey';
 
@@ -23,6 +23,12 @@ type ParamFate =
   | { fate: 'added' | 'changed' | 'dropped'; redirectNumber: number };
 
 export type TracedParam = ParamHistory & ParamFate;
+
+export type TagProblem = {
+  key: string;
+  type: 'dropped' | 'emptied' | 'changed';
+  redirectNumber: number;
+};
 
 function readValuesByKey(url: string): Map<string, string[]> {
   return groupValuesByKey(parseEditableUrl(url).params.filter(({ key }) => key !== ''));
@@ -83,10 +89,14 @@ function assignValues(
   return unassignedValues;
 }
 
+function findLastChange(events: ParamEvent[]): ParamEvent | undefined {
+  return events.filter(({ type }) => type === 'changed').at(-1);
+}
+
 function getFate({ firstValue, lastValue, events }: ParamHistory): ParamFate {
   const firstEvent = events[0];
   const lastEvent = events.at(-1);
-  const lastChange = events.filter(({ type }) => type === 'changed').at(-1);
+  const lastChange = findLastChange(events);
   if (lastEvent?.type === 'dropped') {
     return { fate: 'dropped', redirectNumber: lastEvent.redirectNumber };
   }
@@ -129,4 +139,23 @@ export function findLostTags(chainUrls: string[]): string[] {
   );
   const finalKeys = new Set(keysByUrl.at(-1));
   return [...new Set(keysByUrl.flat())].filter((key) => !finalKeys.has(key));
+}
+
+/** Whether `param` is a UTM tag that has a value where it first appears. */
+export function isTracedTag({ key, firstValue }: TracedParam): boolean {
+  return isCampaignTagKey(key) && firstValue !== '';
+}
+
+/** Returns why `tag` does not end the chain with its first value, or null if it does. */
+export function findTagProblem(tag: TracedParam): TagProblem | null {
+  const { key, firstValue, lastValue } = tag;
+  if (tag.fate === 'dropped') {
+    return { key, type: 'dropped', redirectNumber: tag.redirectNumber };
+  }
+  const lastChange = findLastChange(tag.events);
+  if (lastChange === undefined || lastValue === firstValue) {
+    return null;
+  }
+  const type = lastValue === '' ? 'emptied' : 'changed';
+  return { key, type, redirectNumber: lastChange.redirectNumber };
 }

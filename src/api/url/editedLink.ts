@@ -1,0 +1,61 @@
+import { buildUrl, isKeyMissing, splitBase, type EditableUrl } from './editableUrl';
+import { findLinks } from './extraction/findLinks';
+import { MAX_URL_LENGTH, trimInvisible } from './normalizeUrl';
+import { getHostname } from './splitUrl';
+
+export type EditorErrorCode =
+  'invalid_base' | 'multiple_links' | 'line_break' | 'missing_key' | 'url_too_long';
+
+/** `url` can be copied, saved, shared and analyzed only if `errorCode` is null. */
+export type EditedLink = { url: string; errorCode: EditorErrorCode | null };
+
+const OPTIONAL_SCHEME = /^(https?:)?[/\\]*/i;
+const LINE_BREAK_OR_TAB = /[\t\n\r]/;
+const SECOND_LINK = /\shttps?:\/\//i;
+
+/** Adds "https://" to a web address that has no scheme, and changes nothing after the scheme. */
+export function completeScheme(url: string): string {
+  return url.replace(OPTIONAL_SCHEME, (_prefix, scheme = 'https:') => `${scheme}//`);
+}
+
+export function findBaseError(base: string): EditorErrorCode | null {
+  const text = trimInvisible(base);
+  if (getHostname(text) === '') {
+    return findLinks(text).length > 1 ? 'multiple_links' : 'invalid_base';
+  }
+  if (SECOND_LINK.test(text)) {
+    return 'multiple_links';
+  }
+  return LINE_BREAK_OR_TAB.test(text) ? 'line_break' : null;
+}
+
+/** Returns the only link of a pasted message as it is written, or else `text`. */
+function extractOnlyLink(text: string): string {
+  const [link = '', ...otherLinks] = findLinks(text);
+  // Without a scheme, a mistyped "my shop.com" would become a different site.
+  return /^https?:/i.test(link) && otherLinks.length === 0 ? link : text;
+}
+
+/** Splits the link that was entered in `base`. Any other text stays there, to be corrected. */
+export function splitEnteredLink(editableUrl: EditableUrl): EditableUrl {
+  const isMessage = findBaseError(editableUrl.base) === 'invalid_base';
+  const base = isMessage ? extractOnlyLink(editableUrl.base) : editableUrl.base;
+  return findBaseError(base) === null ? splitBase({ ...editableUrl, base }) : editableUrl;
+}
+
+/**
+ * Builds and validates the editor's link. It completes the scheme and encodes spaces, without which
+ * other apps do not recognize a link. `normalizeUrl` would also re-encode macros and other bytes.
+ */
+export function buildEditedLink(editableUrl: EditableUrl): EditedLink {
+  const builtUrl = buildUrl({ ...editableUrl, base: trimInvisible(editableUrl.base) });
+  const baseErrorCode = findBaseError(editableUrl.base);
+  if (baseErrorCode !== null) {
+    return { url: builtUrl, errorCode: baseErrorCode };
+  }
+  const url = completeScheme(builtUrl).replaceAll(' ', '%20');
+  if (url.length > MAX_URL_LENGTH) {
+    return { url, errorCode: 'url_too_long' };
+  }
+  return { url, errorCode: editableUrl.params.some(isKeyMissing) ? 'missing_key' : null };
+}
