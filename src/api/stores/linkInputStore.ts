@@ -8,10 +8,16 @@ import type { SettingsStore } from './settingsStore';
 // Rejected text up to this length goes into the field, where the user can correct it.
 const MAX_FIELD_TEXT_LENGTH = 2 * MAX_URL_LENGTH;
 
-export type TextSource = 'field' | 'paste' | 'share' | 'scan' | 'deep_link';
+type TextSource = 'field' | 'paste' | 'share' | 'scan' | 'deep_link';
 
 /** A text with several links, which waits for the user to choose one. */
-export type LinkChoice = { urls: string[]; isAmbiguous: boolean; text: string; source: TextSource };
+type LinkChoice = {
+  urls: string[];
+  isAmbiguous: boolean;
+  hasTooLongUrl: boolean;
+  text: string;
+  source: TextSource;
+};
 
 type LinkInputState = {
   /** The content of Home's field. */
@@ -56,9 +62,9 @@ export function createLinkInputStore(analyses: AnalysisRegistry, settings: Setti
         return null;
       }
 
-      const { urls, isAmbiguous = false } = input;
-      if (urls.length > 1) {
-        set({ errorCode: null, linkChoice: { urls, isAmbiguous, text, source } });
+      const { urls, isAmbiguous = false, hasTooLongUrl = false } = input;
+      if (urls.length > 1 || hasTooLongUrl) {
+        set({ errorCode: null, linkChoice: { urls, isAmbiguous, hasTooLongUrl, text, source } });
         return null;
       }
       const [url] = urls;

@@ -6,6 +6,7 @@ import { assessUrl } from '../../api/security/assessment';
 import { formatCount } from '../../api/text/formatCount';
 import { AppDialog } from '../../components/AppDialog';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { RiskBadge } from '../../components/RiskBadge';
 import { SecondaryText } from '../../components/SecondaryText';
 import { UrlText } from '../../components/UrlText';
@@ -50,7 +51,7 @@ export function LinkChoiceDialog({ onChoose }: Props) {
   if (linkChoice === null) {
     return null;
   }
-  const { urls, isAmbiguous, text, source } = linkChoice;
+  const { urls, isAmbiguous, hasTooLongUrl, text, source } = linkChoice;
 
   function checkAll() {
     dismissLinkChoice();
@@ -72,6 +73,12 @@ export function LinkChoiceDialog({ onChoose }: Props) {
           <SecondaryText>This text has {formatCount(urls.length, 'link')}.</SecondaryText>
           <Button label="Check all" icon="format-list-checks" variant="tonal" onPress={checkAll} />
         </>
+      )}
+      {hasTooLongUrl && (
+        <Notice
+          tone="caution"
+          message="It also has a link of over 4,096 characters, which is too long to check."
+        />
       )}
       <LinkOptions urls={urls} onChoose={(url) => onChoose(receiveUrl(url, source))} />
     </AppDialog>

@@ -1,0 +1,52 @@
+import { createSampleHistory } from '../../../dev/samples/sampleAnalyses';
+import { createTestStores } from '../../../test/createTestStores';
+import { getAnalysisKey } from '../storage/analysisRepository';
+import { UNDO_PERIOD_MS } from './deletionStore';
+
+const analyses = createSampleHistory(3);
+const keys = analyses.map(getAnalysisKey);
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('deleteEntry', () => {
+  it('leaves the record whole during the undo period', async () => {
+    const { deletion, readStoredAnalyses } = await createTestStores({ analyses });
+    deletion.getState().deleteEntry(keys[0]);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 1);
+    expect(await readStoredAnalyses()).toEqual(analyses);
+  });
+
+  it('removes the records of one undo period in one write', async () => {
+    const { deletion, storage } = await createTestStores({ analyses });
+    const removeMany = jest.spyOn(storage, 'removeMany');
+    deletion.getState().deleteEntry(keys[0]);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 1);
+    deletion.getState().deleteEntry(keys[2]);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
+    expect(removeMany.mock.calls).toEqual([[[keys[0], keys[2]]]]);
+  });
+
+  it('shows the entry again, with a message, if the removal fails', async () => {
+    const { deletion, snackbar, storage } = await createTestStores({ analyses });
+    jest.spyOn(storage, 'removeMany').mockRejectedValue(new Error('SQLITE_IOERR'));
+    deletion.getState().deleteEntry(keys[0]);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
+    expect(deletion.getState().hiddenKeys).toEqual([]);
+    expect(snackbar.getState().message).toMatch(/Couldn't delete/);
+  });
+});
+
+describe('clearHistory', () => {
+  it('keeps the settings', async () => {
+    const { deletion, storage } = await createTestStores({ analyses, settings: { theme: 'dark' } });
+    await deletion.getState().clearHistory();
+    expect([...storage.items.keys()]).toEqual(['setting:theme']);
+  });
+
+  it("stays under SQLite's limit of 999 keys for one statement", async () => {
+    const { deletion, storage } = await createTestStores({ analyses: createSampleHistory(1000) });
+    const removeMany = jest.spyOn(storage, 'removeMany');
+    await deletion.getState().clearHistory();
+    expect(removeMany.mock.calls.map(([batchKeys]) => batchKeys.length)).toEqual([900, 100]);
+  });
+});
