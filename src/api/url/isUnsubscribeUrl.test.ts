@@ -21,6 +21,7 @@ describe('isUnsubscribeUrl', () => {
     '/preferences?unsubscribe=1',
     '/preferences?unsubscribe',
     '/preferences?unsubscribe_token=abc',
+    '/preferences?crm_unsubscribe=1',
     '/lists/?p=unsubscribe&uid=abc',
     'https://unsubscribe.mail.example/9f8e7d',
   ])('recognizes the endpoint %s', (link) => {

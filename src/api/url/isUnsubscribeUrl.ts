@@ -42,7 +42,8 @@ export function isUnsubscribeUrl(url: ParsedUrl): boolean {
   return (
     hasUnsubscribePath(route) ||
     hasUnsubscribeSubdomain(url) ||
-    route.params.some(({ name }) => isUnsubscribeName(name)) ||
+    // A key is never an article's slug, so it can carry a vendor's prefix.
+    route.params.some(({ name }) => name.includes('unsubscribe') || isUnsubscribeName(name)) ||
     route.actionNames.some(isUnsubscribeName)
   );
 }

@@ -14,7 +14,8 @@ export type UrlParts = {
 
 const URL_PARTS = /^((?:\s*[a-z][a-z\d+.-]*:[/\\]*)?[^/\\?#]*)([^?#]*)([^#]*)(.*)$/is;
 const CANONICAL_ORIGIN = /^https?:\/\/([a-z\d.-]*[a-z])$/;
-const MAX_HOSTNAME_LENGTH = 253;
+/** The longest name that DNS can resolve. */
+export const MAX_HOSTNAME_LENGTH = 253;
 
 /** Splits any string at the URL delimiters. Unlike `parseUrl`, it validates and rewrites nothing. */
 export function splitUrl(url: string): UrlParts {

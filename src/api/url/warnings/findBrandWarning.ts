@@ -1,12 +1,10 @@
 import type { ParsedDomain } from '../parseDomain';
+import { MAX_HOSTNAME_LENGTH } from '../splitUrl';
 import { BRAND_DOMAINS } from './brands';
 import { findEmbeddedBrandDomain } from './findEmbeddedBrandDomain';
 import { findMentionWarning } from './findMentionWarning';
 import { parseLabel } from './parseLabel';
 import type { UrlWarning } from './urlWarning';
-
-/** The longest name that DNS can resolve. */
-export const MAX_HOSTNAME_LENGTH = 253;
 
 // Their registrants are vetted, and library proxies there put other sites' hosts in a subdomain.
 const RESTRICTED_SUFFIX = /^(?:edu|gov|mil|bank|(?:edu|gov|gob|gouv|go|ac|bank)\.[a-z]{2})$/;

@@ -1,7 +1,7 @@
 import { decodePercentEncoding } from '../decodePercentEncoding';
 import { parseDomain } from '../parseDomain';
 import type { ParsedUrl } from '../parseUrl';
-import { MAX_HOSTNAME_LENGTH } from './findBrandWarning';
+import { MAX_HOSTNAME_LENGTH } from '../splitUrl';
 import type { UrlWarning } from './urlWarning';
 
 // The range keeps the alphabets that resemble Latin, and excludes slash lookalikes such as U+2215.
