@@ -53,5 +53,6 @@ module.exports = {
     },
     createScreenProject('ios'),
     createScreenProject('android'),
+    { displayName: 'browser', testMatch: ['<rootDir>/test/e2e/*.test.ts'] },
   ],
 };
