@@ -29,8 +29,8 @@ function findReturnUrl(signInUrl: ParsedUrl, chain: ParsedUrl[]): ParsedUrl | nu
 }
 
 /**
- * Returns the page that was asked for, given `hops` that end on the sign-in page `finalUrl`. Returns
- * null if the link asked for the sign-in page itself.
+ * Returns the page that was asked for, given `hops` that end on the sign-in page `finalUrl`.
+ * Returns null if the link asked for the sign-in page itself.
  */
 export function findProtectedUrl(finalUrl: ParsedUrl, hops: Hop[]): string | null {
   const chain = hops.flatMap(({ url }) => parseHttpUrl(url) ?? []);

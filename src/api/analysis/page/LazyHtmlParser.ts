@@ -6,8 +6,8 @@ const OVERLAP_LENGTH = 128;
 
 /**
  * Feeds htmlparser2 only as far as the collector needs. Most of a long body holds no metadata, and
- * searching it is far cheaper than parsing it. Text is deferred and never skipped, so the parser
- * sees a late tag in its true context, such as a script or a comment.
+ * searching it is far cheaper than parsing it. The text before a late tag is still parsed, so the
+ * parser sees that tag in its true context, such as a script or a comment.
  */
 export class LazyHtmlParser {
   private readonly collector: PageCollector;

@@ -16,7 +16,7 @@ const ATTRIBUTE_PATTERNS = MARKER_ATTRIBUTES.map(
 );
 const ATTRIBUTE_MARKER = new RegExp(`=(?:${ATTRIBUTE_PATTERNS.join('|')})`, 'i');
 
-/** False only if `html` holds no `<meta>`, `<link>`, `<base>` or JSON-LD tag that a page is read for. */
+/** False only if `html` holds no `<meta>`, `<link>`, `<base>` or JSON-LD tag with relevant data. */
 export function hasMetadataMarker(html: string): boolean {
   return ATTRIBUTE_MARKER.test(html) || /<base/i.test(html);
 }

@@ -41,7 +41,7 @@ function joinNames(entities: unknown, nodesById: Map<unknown, JsonObject>): stri
   return [...listStrings(entities), ...listStrings(objectNames)].join(', ');
 }
 
-/** Reads schema.org attribution from the texts of `<script type="application/ld+json">` elements. */
+/** Reads schema.org attribution from the texts of a page's JSON-LD scripts. */
 export function parseLinkedData(jsonTexts: string[]): LinkedData {
   const nodes = jsonTexts
     .slice(0, MAX_ITEM_COUNT)

@@ -53,8 +53,8 @@ async function parsePage(url: string, reader: BodyReader, charset: string): Prom
 }
 
 /**
- * Reads `response` until more of it could not change the result, and at most until `deadline` or the
- * size limit. Resolves with null if a browser would not show it as a web page.
+ * Reads `response` until more of it could not change the result, and at most until `deadline`
+ * or the size limit. Resolves with null if a browser would not show it as a web page.
  */
 export async function readPage(
   url: string,

@@ -1,34 +1,32 @@
 import { runInTimeSlice } from './runInTimeSlice';
 
-function runSlowTask() {
-  return runInTimeSlice(() => {
-    jest.advanceTimersByTime(10);
-    return 'done';
-  });
-}
+const runTaskFor = (durationMs) => runInTimeSlice(() => jest.advanceTimersByTime(durationMs));
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  globalThis.requestIdleCallback = jest.fn((callback) => callback());
+});
 afterEach(() => {
-  jest.useRealTimers();
   delete globalThis.requestIdleCallback;
+  jest.useRealTimers();
 });
 
 describe('runInTimeSlice', () => {
   it('does not count the time between tasks', async () => {
-    await runInTimeSlice(() => undefined);
+    await runTaskFor(0);
     jest.advanceTimersByTime(1000);
-    await expect(runInTimeSlice(() => 'done')).resolves.toBe('done');
+    await runTaskFor(0);
+    expect(requestIdleCallback).not.toHaveBeenCalled();
   });
 
-  it('waits for a macrotask after a slow task', async () => {
-    const outcome = runSlowTask();
-    expect(jest.getTimerCount()).toBe(1);
-    jest.runAllTimers();
-    await expect(outcome).resolves.toBe('done');
+  it('yields once several short tasks have used up the time slice', async () => {
+    await runTaskFor(4);
+    await runTaskFor(4);
+    expect(requestIdleCallback).toHaveBeenCalledTimes(1);
   });
 
-  it('resumes without a timer where idle callbacks exist', async () => {
-    globalThis.requestIdleCallback = (callback) => Promise.resolve().then(callback);
-    await expect(runSlowTask()).resolves.toBe('done');
+  it('resumes without a timer where there are no idle callbacks', async () => {
+    delete globalThis.requestIdleCallback;
+    await expect(runTaskFor(10)).resolves.toBeUndefined();
   });
 });

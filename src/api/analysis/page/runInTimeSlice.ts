@@ -10,13 +10,19 @@ let busyMs = 0;
  * and setImmediate is a microtask. An idle callback is a task of the runtime's own scheduler, which
  * runs right after pending input and rendering. Node has no idle callbacks.
  */
-function waitForMacrotask(): Promise<unknown> {
+function waitForMacrotask(): Promise<void> {
   return new Promise((resolve) => {
     if (typeof requestIdleCallback === 'function') {
-      requestIdleCallback(resolve, { timeout: MAX_IDLE_WAIT_MS });
-    } else {
-      setTimeout(resolve, 0);
+      requestIdleCallback(() => resolve(), { timeout: MAX_IDLE_WAIT_MS });
+      return;
     }
+    // Node has no idle callbacks. A message is its macrotask without a timer's minimum delay.
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => {
+      port1.close();
+      resolve();
+    };
+    port2.postMessage(null);
   });
 }
 

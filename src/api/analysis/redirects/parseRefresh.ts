@@ -11,8 +11,8 @@ function removeQuotes(text: string): string {
 
 /**
  * Returns the URL reference in a Refresh header or `<meta http-equiv="refresh">` value, parsed as
- * the HTML Standard's declarative refresh. Returns null if `value` is invalid, names no URL or waits
- * longer than `MAX_REDIRECT_DELAY_MS`.
+ * the HTML Standard's declarative refresh. Returns null if `value` is invalid, names no URL or
+ * waits longer than `MAX_REDIRECT_DELAY_MS`.
  */
 export function parseRefresh(value: string): string | null {
   const text = value.trim();
