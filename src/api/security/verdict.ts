@@ -9,6 +9,21 @@ const VERDICT_RANKS: Record<Verdict, number> = {
   malicious: 3,
 };
 
+export type EngineCounts = Pick<
+  SecurityCheck,
+  'malicious' | 'suspicious' | 'harmless' | 'undetected'
+>;
+
+export function getVerdict({ malicious, suspicious, harmless, undetected }: EngineCounts): Verdict {
+  if (malicious > 0) {
+    return 'malicious';
+  }
+  if (suspicious > 0) {
+    return 'suspicious';
+  }
+  return harmless + undetected > 0 ? 'clean' : 'unknown';
+}
+
 /** Returns the completed check with the worst verdict among the URLs of the current chain. */
 export function findWorstCheck(analysis: Analysis): SecurityCheck | null {
   const chainUrls = getChainUrls(analysis);

@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { useStores } from '../AppContext';
 import type { ScreenProps } from '../navigation';
+import { ParametersTab } from './parameters/ParametersTab';
 import { RedirectsTab } from './redirects/RedirectsTab';
 import { ResultActions } from './ResultActions';
+import { SecurityTab } from './security/SecurityTab';
 import { SummaryTab } from './summary/SummaryTab';
 import { TabBar, type TabName } from './TabBar';
 import { useOutcomeAnnouncement } from './useOutcomeAnnouncement';
@@ -11,16 +13,31 @@ import { useOutcomeAnnouncement } from './useOutcomeAnnouncement';
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const store = useStores().analyses.getStore(route.params.analysisId);
   const [selectedTab, setSelectedTab] = useState<TabName>('Summary');
+  const [securityUrl, setSecurityUrl] = useState<string | null>(null);
   useOutcomeAnnouncement(store);
 
   // Once the screen is closed nobody can answer a pause, and the run must still end and be saved.
   useEffect(() => () => store.getState().declinePauses(), [store]);
 
+  function selectTab(tabName: TabName) {
+    setSelectedTab(tabName);
+    setSecurityUrl(null);
+  }
+
+  function openCheck(url: string) {
+    setSelectedTab('Security');
+    setSecurityUrl(url);
+  }
+
   return (
     <Screen title="Result" onBack={navigation.goBack} actions={<ResultActions store={store} />}>
-      <TabBar selectedTab={selectedTab} onSelect={setSelectedTab} />
+      <TabBar selectedTab={selectedTab} onSelect={selectTab} />
       {selectedTab === 'Summary' && <SummaryTab store={store} />}
-      {selectedTab === 'Redirects' && <RedirectsTab store={store} />}
+      {selectedTab === 'Redirects' && <RedirectsTab store={store} onOpenCheck={openCheck} />}
+      {selectedTab === 'Security' && (
+        <SecurityTab store={store} selectedUrl={securityUrl} onSelectUrl={setSecurityUrl} />
+      )}
+      {selectedTab === 'Parameters' && <ParametersTab store={store} />}
     </Screen>
   );
 }

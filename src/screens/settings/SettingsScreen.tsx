@@ -11,6 +11,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../theme';
 import { useStores } from '../AppContext';
 import type { ScreenProps } from '../navigation';
+import { ApiKeyCard } from './ApiKeyCard';
 import { Stepper } from './Stepper';
 
 const THEME_CHOICES = [
@@ -35,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onSelect={(value) => changeSetting('theme', value)}
           />
         </Card>
+        <ApiKeyCard />
         <Card title="Analysis">
           <Stepper
             label="Redirect limit"

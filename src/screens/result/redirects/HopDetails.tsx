@@ -12,7 +12,7 @@ import { WrapRow } from '../../../components/WrapRow';
 import { MONOSPACE_FONT, spacing } from '../../../theme';
 import { useClipboard } from '../../hooks/useClipboard';
 
-type Props = { hop: Hop; deviceProfile: DeviceProfile };
+type Props = { hop: Hop; deviceProfile: DeviceProfile; extraAction: ReactNode };
 
 function Detail({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -25,7 +25,7 @@ function Detail({ label, children }: { label: string; children: ReactNode }) {
   );
 }
 
-export function HopDetails({ hop, deviceProfile }: Props) {
+export function HopDetails({ hop, deviceProfile, extraAction }: Props) {
   const { copyText } = useClipboard();
   return (
     <View style={styles.details}>
@@ -52,6 +52,7 @@ export function HopDetails({ hop, deviceProfile }: Props) {
           icon="console"
           onPress={() => copyText(formatCurlCommand(hop, deviceProfile), 'Command copied')}
         />
+        {extraAction}
       </WrapRow>
     </View>
   );

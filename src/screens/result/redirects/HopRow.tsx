@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import type { Hop } from '../../../api/analysis/analysisResult';
 import type { DeviceProfile } from '../../../api/analysis/deviceProfiles';
+import { describeSecurityCheck } from '../../../api/messages/assessmentMessages';
 import { REDIRECT_KIND_LABELS } from '../../../api/messages/traceLabels';
+import type { SecurityCheck } from '../../../api/storage/securityCheckSchema';
 import { getHostname } from '../../../api/url/splitUrl';
 import { Icon } from '../../../components/Icon';
 import { SecondaryText } from '../../../components/SecondaryText';
@@ -11,11 +13,18 @@ import { StatusCodeBadge } from '../../../components/StatusCodeBadge';
 import { UrlText } from '../../../components/UrlText';
 import { WrapRow } from '../../../components/WrapRow';
 import { spacing, useAppTheme } from '../../../theme';
+import { UrlVerdict } from '../security/UrlVerdict';
 import { HopDetails } from './HopDetails';
 
-type Props = { hop: Hop; maxDurationMs: number; deviceProfile: DeviceProfile };
+type Props = {
+  hop: Hop;
+  maxDurationMs: number;
+  deviceProfile: DeviceProfile;
+  completedCheck: SecurityCheck | null;
+  checkAction: ReactNode;
+};
 
-export function HopRow({ hop, maxDurationMs, deviceProfile }: Props) {
+export function HopRow({ hop, maxDurationMs, deviceProfile, completedCheck, checkAction }: Props) {
   const { colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const redirectLabel = hop.redirectKind && REDIRECT_KIND_LABELS[hop.redirectKind];
@@ -25,6 +34,7 @@ export function HopRow({ hop, maxDurationMs, deviceProfile }: Props) {
     getHostname(hop.url),
     `${hop.durationMs} ms`,
     redirectLabel,
+    completedCheck && describeSecurityCheck(completedCheck),
   ];
   const barStyle = { flex: hop.durationMs / maxDurationMs, backgroundColor: colors.primary };
 
@@ -52,9 +62,12 @@ export function HopRow({ hop, maxDurationMs, deviceProfile }: Props) {
             <View style={[styles.bar, barStyle]} />
           </View>
           {redirectLabel && <SecondaryText variant="bodySmall">{redirectLabel}</SecondaryText>}
+          {completedCheck && <UrlVerdict check={completedCheck} />}
         </View>
       </TouchableRipple>
-      {isExpanded && <HopDetails hop={hop} deviceProfile={deviceProfile} />}
+      {isExpanded && (
+        <HopDetails hop={hop} deviceProfile={deviceProfile} extraAction={checkAction} />
+      )}
     </>
   );
 }

@@ -10,9 +10,9 @@ import { useClipboard } from '../../hooks/useClipboard';
 import { RunStatus } from '../RunStatus';
 import { HopTimeline } from './HopTimeline';
 
-type Props = { store: AnalysisStore };
+type Props = { store: AnalysisStore; onOpenCheck(url: string): void };
 
-function Chains({ store }: Props) {
+function Chains({ store, onOpenCheck }: Props) {
   const { analysis, run, runAnalysis } = useStore(store);
   const { copyText } = useClipboard();
 
@@ -44,7 +44,13 @@ function Chains({ store }: Props) {
           </SecondaryText>
         </>
       )}
-      <HopTimeline hops={analysis.hops} result={analysis} deviceProfile={analysis.deviceProfile} />
+      <HopTimeline
+        hops={analysis.hops}
+        result={analysis}
+        deviceProfile={analysis.deviceProfile}
+        securityChecks={analysis.securityChecks}
+        onOpenCheck={onOpenCheck}
+      />
       <Button
         label="Copy chain"
         icon="content-copy"
@@ -55,12 +61,12 @@ function Chains({ store }: Props) {
   );
 }
 
-export function RedirectsTab({ store }: Props) {
+export function RedirectsTab({ store, onOpenCheck }: Props) {
   const { analysis, run, runAnalysis } = useStore(store);
   return (
     <ScreenScrollView>
       <RunStatus store={store} />
-      <Chains store={store} />
+      <Chains store={store} onOpenCheck={onOpenCheck} />
       <DeviceProfileChips
         selectedProfile={run.status === 'running' ? run.deviceProfile : analysis.deviceProfile}
         onSelect={(deviceProfile) => runAnalysis({ deviceProfile })}
