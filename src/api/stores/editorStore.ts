@@ -57,9 +57,10 @@ export type EditorState = {
   markExported(url: string): void;
 };
 
-/** Typing enters "?" or "#" alone, so only a paste adds one together with the text after it. */
+/** Only a paste fills an empty field with a URL, or adds "?" or "#" together with what follows. */
 function isPastedLink(base: string, previousBase: string): boolean {
-  return /[?#]./.test(base) && !/[?#]/.test(previousBase);
+  const hasNewQuery = /[?#]./.test(base) && !/[?#]/.test(previousBase);
+  return hasNewQuery || (previousBase === '' && base.includes('://'));
 }
 
 /** Whether closing the editor would lose an edit to either version. */

@@ -1,7 +1,7 @@
 import { buildUrl, isKeyMissing, splitBase, type EditableUrl } from './editableUrl';
 import { findLinks } from './extraction/findLinks';
 import { MAX_URL_LENGTH, trimInvisible } from './normalizeUrl';
-import { getHostname } from './splitUrl';
+import { getHostname, splitUrl } from './splitUrl';
 
 export type EditorErrorCode =
   'invalid_base' | 'multiple_links' | 'line_break' | 'missing_key' | 'url_too_long';
@@ -18,9 +18,14 @@ export function completeScheme(url: string): string {
   return url.replace(OPTIONAL_SCHEME, (_prefix, scheme = 'https:') => `${scheme}//`);
 }
 
+function hasValidOrigin(url: string): boolean {
+  const { origin } = splitUrl(url.replace(/^\/\//, ''));
+  return origin === trimInvisible(origin) && getHostname(origin) !== '';
+}
+
 export function findBaseError(base: string): EditorErrorCode | null {
   const text = trimInvisible(base);
-  if (getHostname(text) === '') {
+  if (!hasValidOrigin(text)) {
     return findLinks(text).length > 1 ? 'multiple_links' : 'invalid_base';
   }
   if (SECOND_LINK.test(text)) {
@@ -29,11 +34,12 @@ export function findBaseError(base: string): EditorErrorCode | null {
   return LINE_BREAK_OR_TAB.test(text) ? 'line_break' : null;
 }
 
-/** Returns the only link of a pasted message as it is written, or else `text`. */
+/** Returns the link, as written, of a message that has text and then one link, or else `text`. */
 function extractOnlyLink(text: string): string {
   const [link = '', ...otherLinks] = findLinks(text);
   // Without a scheme, a mistyped "my shop.com" would become a different site.
-  return /^https?:/i.test(link) && otherLinks.length === 0 ? link : text;
+  const hasScheme = /^https?:/i.test(link);
+  return hasScheme && otherLinks.length === 0 && !text.startsWith(link) ? link : text;
 }
 
 /** Splits the link that was entered in `base`. Any other text stays there, to be corrected. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findLostTags, traceParams } from './traceParams';
+import { findLostTags, findTagProblem, traceParams } from './traceParams';
 
 const createChain = (queries) => queries.map((query, index) => `https://a.io/${index}?${query}`);
 const listFates = (queries) =>
@@ -75,5 +75,17 @@ describe('findLostTags', () => {
     ['accepts an empty chain', [], []],
   ])('%s', (_description, queries, expected) => {
     expect(findLostTags(createChain(queries))).toEqual(expected);
+  });
+});
+
+describe('findTagProblem', () => {
+  it.each([
+    [['utm_id=1', ''], { key: 'utm_id', type: 'dropped', redirectNumber: 1 }],
+    [['utm_id=1', 'utm_id='], { key: 'utm_id', type: 'emptied', redirectNumber: 1 }],
+    [['', 'utm_id=1', 'utm_id=2'], { key: 'utm_id', type: 'changed', redirectNumber: 2 }],
+    [['', 'utm_id=1'], null],
+    [['utm_id=1', 'utm_id=2', 'utm_id=1'], null],
+  ])('for the queries %j returns %j', (queries, expected) => {
+    expect(findTagProblem(traceParams(createChain(queries))[0])).toEqual(expected);
   });
 });
