@@ -6,7 +6,9 @@ import { IconButton } from '../../components/IconButton';
 import { radius } from '../../theme';
 import { useStores } from '../AppContext';
 
-export function HistoryMenu() {
+type Props = { isExporting: boolean; onExport(): void };
+
+export function HistoryMenu({ isExporting, onExport }: Props) {
   const { history, deletion } = useStores();
   const isHistoryEmpty = useStore(
     history,
@@ -14,6 +16,11 @@ export function HistoryMenu() {
   );
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'confirmation' | null>(null);
   const closeOverlay = () => setOpenOverlay(null);
+
+  function exportHistory() {
+    closeOverlay();
+    onExport();
+  }
 
   function clearHistory() {
     closeOverlay();
@@ -36,9 +43,15 @@ export function HistoryMenu() {
         contentStyle={{ borderRadius: radius.control }}
       >
         <Menu.Item
+          title="Export CSV"
+          leadingIcon="file-export-outline"
+          disabled={isHistoryEmpty || isExporting}
+          onPress={exportHistory}
+        />
+        <Menu.Item
           title="Clear all"
           leadingIcon="delete-sweep-outline"
-          disabled={isHistoryEmpty}
+          disabled={isHistoryEmpty || isExporting}
           onPress={() => setOpenOverlay('confirmation')}
         />
       </Menu>

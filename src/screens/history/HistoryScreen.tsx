@@ -7,9 +7,11 @@ import { TextField } from '../../components/TextField';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../navigation';
+import { HistoryExportStatus } from './HistoryExportStatus';
 import { HistoryList } from './HistoryList';
 import { HistoryMenu } from './HistoryMenu';
 import { useFilteredEntries } from './useFilteredEntries';
+import { useHistoryExport } from './useHistoryExport';
 
 const FILTER_CHOICES = [
   { value: 'all', label: 'All' },
@@ -19,10 +21,17 @@ const FILTER_CHOICES = [
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const [filter, setFilter] = useState<HistoryFilter>({ query: '', isFavouritesOnly: false });
   const { entries, loadNextPage } = useFilteredEntries(filter);
+  const historyExport = useHistoryExport(filter);
   const setQuery = (query: string) => setFilter({ ...filter, query });
+  const menu = (
+    <HistoryMenu
+      isExporting={historyExport.progress !== null}
+      onExport={historyExport.exportHistory}
+    />
+  );
 
   return (
-    <Screen title="History" onBack={navigation.goBack} actions={<HistoryMenu />}>
+    <Screen title="History" onBack={navigation.goBack} actions={menu}>
       <View style={styles.filters}>
         <TextField
           label="Search history"
@@ -45,6 +54,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           onSelect={(value) => setFilter({ ...filter, isFavouritesOnly: value === 'favourites' })}
         />
       </View>
+      <HistoryExportStatus historyExport={historyExport} />
       <HistoryList entries={entries} filter={filter} onEndReached={loadNextPage} />
     </Screen>
   );
