@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { Services } from '../services';
+import type { KeyValueStorage } from '../services';
 import { createAnalysisRepository, getAnalysisKey } from '../storage/analysisRepository';
 import type { Analysis } from '../storage/analysisSchema';
 import { createHistoryEntry, upsertEntry, type HistoryEntry } from '../storage/historyEntry';
@@ -23,8 +23,8 @@ type HistoryState = {
   removeAllAnalyses(): Promise<void>;
 };
 
-export function createHistoryStore(services: Services) {
-  const repository = createAnalysisRepository(services.storage);
+export function createHistoryStore(storage: KeyValueStorage) {
+  const repository = createAnalysisRepository(storage);
   // Operations run one at a time, so that a write cannot overtake a removal or a page read.
   const enqueue = pLimit(1);
   const removedKeys = new Set<string>();

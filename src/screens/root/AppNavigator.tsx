@@ -6,10 +6,13 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import { useAppTheme } from '../../theme';
+import { BatchScreen } from '../batch/BatchScreen';
+import { EditorScreen } from '../editor/EditorScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import type { RouteParams } from '../navigation';
 import { ResultScreen } from '../result/ResultScreen';
+import { ScanScreen } from '../scan/ScanScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useIncomingText } from './useIncomingText';
 
@@ -47,6 +50,9 @@ export function AppNavigator() {
         />
         <Stack.Screen name="History" getComponent={() => HistoryScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+        <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+        <Stack.Screen name="Batch" getComponent={() => BatchScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
