@@ -1,8 +1,8 @@
 import { Badge } from './Badge';
 
-type Props = { statusCode: number; statusText?: string };
+type Props = { statusCode: number; statusText: string };
 
-export function StatusCodeBadge({ statusCode, statusText = '' }: Props) {
+export function StatusCodeBadge({ statusCode, statusText }: Props) {
   const label = `${statusCode} ${statusText}`.trim();
   if (statusCode >= 400) {
     return <Badge tone="danger" icon="close" label={label} />;

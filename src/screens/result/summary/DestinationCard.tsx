@@ -31,6 +31,27 @@ function getHeadline(analysis: Analysis): string {
   return domains.filter(Boolean).at(-1) ?? '';
 }
 
+function TraceBadges({ analysis: { hops, hopCount } }: Pick<Props, 'analysis'>) {
+  const lastHop = hops.at(-1);
+  if (lastHop === undefined) {
+    return null;
+  }
+  // "0 hops" beside a redirect to an unrequested URL would read as a contradiction.
+  const shouldShowCount = hopCount > 0 || lastHop.redirectKind === null;
+  return (
+    <>
+      {shouldShowCount && (
+        <Badge
+          tone="neutral"
+          icon="transit-connection-variant"
+          label={formatCount(hopCount, 'hop')}
+        />
+      )}
+      <StatusCodeBadge statusCode={lastHop.statusCode} statusText={lastHop.statusText} />
+    </>
+  );
+}
+
 export function DestinationCard({ analysis, assessment, onAnalyze }: Props) {
   const outcome = getOutcome(analysis);
   const headline = getHeadline(analysis);
@@ -55,19 +76,7 @@ export function DestinationCard({ analysis, assessment, onAnalyze }: Props) {
         </SecondaryText>
         <WrapRow style={styles.badges}>
           {!hasFailed && outcome !== 'reached' && <OutcomeBadge outcome={outcome} />}
-          {analysis.finalStatusCode !== null && (
-            <>
-              <Badge
-                tone="neutral"
-                icon="transit-connection-variant"
-                label={formatCount(analysis.hopCount, 'hop')}
-              />
-              <StatusCodeBadge
-                statusCode={analysis.finalStatusCode}
-                statusText={analysis.hops.at(-1)?.statusText}
-              />
-            </>
-          )}
+          <TraceBadges analysis={analysis} />
         </WrapRow>
       </View>
       {hasAssessment && (

@@ -2,6 +2,7 @@ import { Divider } from 'react-native-paper';
 import type { Assessment } from '../../../api/security/assessment';
 import { getLastUrl } from '../../../api/storage/analysisRecord';
 import type { Analysis } from '../../../api/storage/analysisSchema';
+import { getOutcome } from '../../../api/storage/outcome';
 import { parseHttpUrl } from '../../../api/url/parseUrl';
 import { removeTrackingParams } from '../../../api/url/removeTrackingParams';
 import { Button } from '../../../components/Button';
@@ -28,7 +29,7 @@ export function LinksCard({ analysis, assessment }: Props) {
   const lastUrl = getLastUrl(analysis);
   const isWebUrl = parseHttpUrl(lastUrl) !== null;
   const { url: cleanUrl, removedParams } = removeTrackingParams(lastUrl);
-  const isOpeningEncouraged = analysis.status === 'done' && assessment.riskLevel === 'none';
+  const isOpeningEncouraged = getOutcome(analysis) === 'reached' && assessment.riskLevel === 'none';
 
   return (
     <Card>
