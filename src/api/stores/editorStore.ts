@@ -6,7 +6,12 @@ import {
   type EditableUrl,
   type QueryParam,
 } from '../url/editableUrl';
-import { buildEditedLink, splitEnteredLink, type EditedLink } from '../url/editedLink';
+import {
+  applyBaseChange,
+  buildEditedLink,
+  splitEnteredLink,
+  type EditedLink,
+} from '../url/editedLink';
 import type { ProtectionReason } from '../url/findProtectionReason';
 import {
   removeTrackingRows,
@@ -56,12 +61,6 @@ export type EditorState = {
   restoreTracker(removedParam: RemovedParam): void;
   markExported(url: string): void;
 };
-
-/** Only a paste fills an empty field with a URL, or adds "?" or "#" together with what follows. */
-function isPastedLink(base: string, previousBase: string): boolean {
-  const hasNewQuery = /[?#]./.test(base) && !/[?#]/.test(previousBase);
-  return hasNewQuery || (previousBase === '' && base.includes('://'));
-}
 
 /** Whether closing the editor would lose an edit to either version. */
 export function hasUnexportedEdits({ draft, inactiveDraft, exportedUrls }: EditorState): boolean {
@@ -131,12 +130,8 @@ export function createEditorStore(url: string, originalUrl?: string) {
       setActiveField: (activeField) => set({ activeField }),
 
       changeBase(base) {
-        const editableUrl = getEditableUrl();
-        updateDraft(
-          isPastedLink(base, editableUrl.base)
-            ? splitEnteredLink({ ...editableUrl, base })
-            : { base },
-        );
+        const { editableUrl, isReplaced } = applyBaseChange(getEditableUrl(), base);
+        updateDraft(editableUrl, isReplaced ? { removedParams: [] } : {});
       },
 
       commitBase,

@@ -1,4 +1,4 @@
-import { buildUrl, isKeyMissing, splitBase, type EditableUrl } from './editableUrl';
+import { buildUrl, isEdited, isKeyMissing, splitBase, type EditableUrl } from './editableUrl';
 import { findLinks } from './extraction/findLinks';
 import { MAX_URL_LENGTH, trimInvisible } from './normalizeUrl';
 import { getHostname, splitUrl } from './splitUrl';
@@ -11,6 +11,7 @@ export type EditedLink = { url: string; errorCode: EditorErrorCode | null };
 
 const OPTIONAL_SCHEME = /^(https?:)?[/\\]*/i;
 const LINE_BREAK_OR_TAB = /[\t\n\r]/;
+const DELIMITER = /[?#]/;
 const SECOND_LINK = /\shttps?:\/\//i;
 
 /** Adds "https://" to a web address that has no scheme, and changes nothing after the scheme. */
@@ -47,6 +48,32 @@ export function splitEnteredLink(editableUrl: EditableUrl): EditableUrl {
   const isMessage = findBaseError(editableUrl.base) === 'invalid_base';
   const base = isMessage ? extractOnlyLink(editableUrl.base) : editableUrl.base;
   return findBaseError(base) === null ? splitBase({ ...editableUrl, base }) : editableUrl;
+}
+
+/** Only a paste fills an empty field with a URL, or adds "?" or "#" together with other text. */
+function isPastedLink(base: string, previousBase: string): boolean {
+  const hasNewDelimiter = DELIMITER.test(base) && !DELIMITER.test(previousBase);
+  const hasNewQuery = hasNewDelimiter && base.replace(DELIMITER, '') !== previousBase;
+  return hasNewQuery || (previousBase === '' && base.includes('://'));
+}
+
+/**
+ * Sets `base`, and splits it at once if it was pasted. Another link with its own query or fragment
+ * replaces the previous one, whose unedited rows could leak a token or invalidate a signature.
+ */
+export function applyBaseChange(
+  editableUrl: EditableUrl,
+  base: string,
+): { editableUrl: EditableUrl; isReplaced: boolean } {
+  const changedUrl = { ...editableUrl, base };
+  if (!isPastedLink(base, editableUrl.base)) {
+    return { editableUrl: changedUrl, isReplaced: false };
+  }
+  const params = editableUrl.params.filter(isEdited);
+  const pastedUrl = splitEnteredLink({ base, params, fragment: null, hasEmptyQuery: false });
+  const hasSplit = DELIMITER.test(base) && !DELIMITER.test(pastedUrl.base);
+  const isReplaced = hasSplit && pastedUrl.base !== editableUrl.base;
+  return { editableUrl: isReplaced ? pastedUrl : splitEnteredLink(changedUrl), isReplaced };
 }
 
 /**

@@ -13,8 +13,9 @@ export function BaseField({ store }: { store: EditorStore }) {
   const { changeBase, commitBase, setActiveField } = store.getState();
   const { pasteText } = useClipboard();
   const [isFocused, setIsFocused] = useState(false);
+  const errorCode = findBaseError(base);
   // Every address is invalid while it is half-typed.
-  const errorCode = isFocused || base === '' ? null : findBaseError(base);
+  const isIncomplete = errorCode === 'invalid_base' && (isFocused || base === '');
 
   function pasteLink(text: string) {
     changeBase(text);
@@ -35,7 +36,7 @@ export function BaseField({ store }: { store: EditorStore }) {
         setIsFocused(false);
         commitBase();
       }}
-      errorMessage={errorCode && EDITOR_ERROR_MESSAGES[errorCode]}
+      errorMessage={errorCode === null || isIncomplete ? null : EDITOR_ERROR_MESSAGES[errorCode]}
       inputMode="url"
       enterKeyHint="done"
       multiline

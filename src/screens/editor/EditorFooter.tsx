@@ -82,7 +82,7 @@ export function EditorFooter({ store, actions }: Props) {
       )}
       {!isCompact && !isHistoryOn && (
         <SecondaryText variant="bodySmall" style={styles.historyNote}>
-          To save, turn on history in Settings.
+          History is turned off in Settings.
         </SecondaryText>
       )}
     </View>

@@ -166,7 +166,7 @@ describe('Save to history', () => {
   it('says why it is disabled while history is off', async () => {
     await openEditor(PAGE_URL, { settings: { saveHistory: false } });
     expect(getButton('Save to history')).toBeDisabled();
-    expect(screen.getByText('To save, turn on history in Settings.')).toBeOnTheScreen();
+    expect(screen.getByText('History is turned off in Settings.')).toBeOnTheScreen();
   });
 
   describe('after a restart', () => {

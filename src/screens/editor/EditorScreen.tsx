@@ -31,9 +31,9 @@ export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Edi
         <BaseField store={store} />
         <RepairNotices store={store} />
         <ParamList store={store} />
+        <FragmentField store={store} />
         <CampaignCard store={store} />
         <PresetsCard store={store} />
-        <FragmentField store={store} />
       </ScreenScrollView>
       <EditorFooter store={store} actions={actions} />
       <DiscardDialog store={store} />

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { EditorStore } from '../../api/stores/editorStore';
 import { formatCount } from '../../api/text/formatCount';
@@ -13,8 +13,9 @@ import { spacing } from '../../theme';
 
 type Props = { store: EditorStore; isExpandable: boolean };
 
-// Three lines at the default font size.
-const MAX_HEIGHT = 60;
+// The line height of UrlText.
+const LINE_HEIGHT = 20;
+const MAX_LINE_COUNT = 3;
 // Laying out a paste of any length on each keystroke would block typing.
 const MAX_PREVIEW_LENGTH = 2 * MAX_URL_LENGTH;
 
@@ -29,7 +30,10 @@ function getCommonPrefixLength(left: string, right: string): number {
 /** The rebuilt link. A long one scrolls to the latest edit, and opens whole in a dialog. */
 export function LivePreview({ store, isExpandable }: Props) {
   const url = useStore(store, ({ draft }) => draft.link.url);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = LINE_HEIGHT * fontScale;
+  const visibleLineCount = Math.ceil(MAX_LINE_COUNT / fontScale);
+  const [lineCount, setLineCount] = useState(0);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const previousUrlRef = useRef(url);
@@ -37,13 +41,13 @@ export function LivePreview({ store, isExpandable }: Props) {
 
   useEffect(() => {
     if (url !== previousUrlRef.current && url !== '') {
-      // The font is monospace, so a character's offset is proportional to its index.
+      // The font is monospace, so a character's line is proportional to its index.
       const editRatio = getCommonPrefixLength(url, previousUrlRef.current) / url.length;
-      const y = Math.max(0, editRatio * contentHeight - MAX_HEIGHT / 2);
-      scrollViewRef.current?.scrollTo({ y, animated: false });
+      const firstLineIndex = Math.max(0, Math.round(editRatio * lineCount - visibleLineCount / 2));
+      scrollViewRef.current?.scrollTo({ y: firstLineIndex * lineHeight, animated: false });
     }
     previousUrlRef.current = url;
-  }, [url, contentHeight]);
+  }, [url, lineCount, visibleLineCount, lineHeight]);
 
   const urlText = (
     <UrlText url={url} variant={url.length > MAX_PREVIEW_LENGTH ? 'excerpt' : 'full'} />
@@ -55,12 +59,12 @@ export function LivePreview({ store, isExpandable }: Props) {
         aria-label="Preview"
         keyboardShouldPersistTaps="always"
         persistentScrollbar
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-        style={styles.scrollView}
+        onContentSizeChange={(_width, height) => setLineCount(Math.round(height / lineHeight))}
+        style={{ maxHeight: visibleLineCount * lineHeight }}
       >
         {urlText}
       </ScrollView>
-      {isExpandable && contentHeight > MAX_HEIGHT && (
+      {isExpandable && lineCount > visibleLineCount && (
         <IconButton
           icon="arrow-expand"
           label="Show whole link"
@@ -84,6 +88,5 @@ export function LivePreview({ store, isExpandable }: Props) {
 
 const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center' },
-  scrollView: { maxHeight: MAX_HEIGHT },
   expandButton: { marginEnd: -spacing.md },
 });

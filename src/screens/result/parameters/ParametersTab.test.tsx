@@ -39,8 +39,11 @@ describe('the fate of a parameter', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('does not claim arrival if the trace failed', async () => {
-    await openTab(START_URL, 'https://unknown.example/?utm_source=ads&utm_medium=paid');
+  it.each([
+    ['a failed trace', 'https://unknown.example/'],
+    ['a missing page', '/missing'],
+  ])('does not claim arrival for %s', async (_description, target) => {
+    await openTab(START_URL, `${target}?utm_source=ads&utm_medium=paid`);
     expect(screen.getByText("Can't tell if the tags arrive")).toBeOnTheScreen();
     expect(screen.queryByText('Arrived')).toBeNull();
   });

@@ -34,7 +34,7 @@ export function TagArrivalNotice({ params, isTraceComplete }: Props) {
     <Notice
       tone="neutral"
       title="Can't tell if the tags arrive"
-      message="None was lost so far, but the check stopped before the final page."
+      message="None was lost so far, but the check did not reach a working page."
     />
   );
 }

@@ -14,9 +14,12 @@ const EXTENTS_BY_DESTINATION: Record<DestinationState, TraceExtent> = {
   not_requested: 'partial',
 };
 
-export function getTraceExtent({ hops, destinationState }: Analysis): TraceExtent {
+export function getTraceExtent({ hops, destinationState, finalStatusCode }: Analysis): TraceExtent {
   if (hops.length === 0) {
     return 'none';
   }
-  return destinationState === null ? 'partial' : EXTENTS_BY_DESTINATION[destinationState];
+  const isErrorPage = finalStatusCode !== null && finalStatusCode >= 400;
+  return destinationState === null || isErrorPage
+    ? 'partial'
+    : EXTENTS_BY_DESTINATION[destinationState];
 }
