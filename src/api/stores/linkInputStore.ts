@@ -5,7 +5,7 @@ import { parseLinkInput, type LinkInputErrorCode } from '../url/parseLinkInput';
 import type { AnalysisRegistry } from './analysisRegistry';
 import type { SettingsStore } from './settingsStore';
 
-// Rejected text up to this length goes into the field, where the user can correct it.
+// The field is parsed on every keystroke, so a longer text is reduced to its link or refused.
 const MAX_FIELD_TEXT_LENGTH = 2 * MAX_URL_LENGTH;
 
 type TextSource = 'field' | 'paste' | 'share' | 'scan' | 'deep_link';
@@ -52,7 +52,13 @@ export function createLinkInputStore(analyses: AnalysisRegistry, settings: Setti
     errorCode: null,
     linkChoice: null,
 
-    setFieldText: (fieldText) => set({ fieldText, errorCode: null, linkChoice: null }),
+    setFieldText(fieldText) {
+      if (fieldText.length > MAX_FIELD_TEXT_LENGTH) {
+        get().receiveText(fieldText, 'paste');
+      } else {
+        set({ fieldText, errorCode: null, linkChoice: null });
+      }
+    },
 
     receiveText(text, source) {
       const input = parseLinkInput(text);
@@ -73,7 +79,7 @@ export function createLinkInputStore(analyses: AnalysisRegistry, settings: Setti
     },
 
     receiveUrl(url, source, inputUrl = url) {
-      get().setFieldText(inputUrl);
+      set({ fieldText: inputUrl, errorCode: null, linkChoice: null });
       return shouldStartAnalysis(url, source) ? analyses.startAnalysis(url, inputUrl) : null;
     },
 

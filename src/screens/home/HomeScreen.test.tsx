@@ -47,6 +47,12 @@ describe('the link field', () => {
     expect(getField()).toHaveDisplayValue('');
   });
 
+  it('is reduced to the link of a long text pasted through the keyboard', async () => {
+    await renderApp();
+    await enterText('Link to check', `${'word '.repeat(5000)}https://shop.example/a`);
+    expect(getField()).toHaveDisplayValue('https://shop.example/a');
+  });
+
   it('keeps rejected text for correction', async () => {
     await renderApp();
     await analyzeLink('hello');

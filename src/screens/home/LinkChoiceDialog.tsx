@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -7,6 +6,7 @@ import { formatCount } from '../../api/text/formatCount';
 import { AppDialog } from '../../components/AppDialog';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
 import { RiskBadge } from '../../components/RiskBadge';
 import { SecondaryText } from '../../components/SecondaryText';
 import { UrlText } from '../../components/UrlText';
@@ -14,31 +14,20 @@ import { MIN_TARGET_SIZE, radius, spacing, useAppTheme } from '../../theme';
 import { useStores } from '../AppContext';
 import { useAppNavigation } from '../navigation';
 
-const PAGE_SIZE = 20;
-
-function LinkOptions({ urls, onChoose }: { urls: string[]; onChoose(url: string): void }) {
+function LinkOption({ url, onPress }: { url: string; onPress(): void }) {
   const { colors } = useAppTheme();
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   return (
-    <View style={styles.options}>
-      {urls.slice(0, shownCount).map((url) => (
-        <TouchableRipple
-          key={url}
-          role="button"
-          onPress={() => onChoose(url)}
-          borderless
-          style={[styles.option, { backgroundColor: colors.surfaceVariant }]}
-        >
-          <View style={styles.optionContent}>
-            <UrlText url={url} variant="excerpt" />
-            <RiskBadge riskLevel={assessUrl(url).riskLevel} />
-          </View>
-        </TouchableRipple>
-      ))}
-      {shownCount < urls.length && (
-        <Button label="Show more" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
-      )}
-    </View>
+    <TouchableRipple
+      role="button"
+      onPress={onPress}
+      borderless
+      style={[styles.option, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <View style={styles.optionContent}>
+        <UrlText url={url} variant="excerpt" />
+        <RiskBadge riskLevel={assessUrl(url).riskLevel} />
+      </View>
+    </TouchableRipple>
   );
 }
 
@@ -80,13 +69,17 @@ export function LinkChoiceDialog({ onChoose }: Props) {
           message="It also has a link of over 4,096 characters, which is too long to check."
         />
       )}
-      <LinkOptions urls={urls} onChoose={(url) => onChoose(receiveUrl(url, source))} />
+      <PagedList
+        items={urls}
+        renderItem={(url) => (
+          <LinkOption key={url} url={url} onPress={() => onChoose(receiveUrl(url, source))} />
+        )}
+      />
     </AppDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
   option: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', borderRadius: radius.control },
   // Selectable text would take the press on Android.
   optionContent: {

@@ -70,7 +70,7 @@ export function LinkForm({ onSubmit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: 88, maxHeight: 160, fontSize: 16, textAlignVertical: 'top' },
+  field: { minHeight: 104, maxHeight: 164, lineHeight: 20, textAlignVertical: 'top' },
   pasteButton: { flexGrow: 1 },
   analyzeButton: { flexGrow: 5 },
 });
