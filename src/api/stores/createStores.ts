@@ -16,16 +16,17 @@ export function createStores(services: Services) {
   const history = createHistoryStore(services.storage);
   const analyses = createAnalysisRegistry({ services, settings, history });
   const apiKey = createApiKeyStore(services);
+  const campaigns = createCampaignStore({ services, settings, snackbar });
   return {
     snackbar,
     settings,
     history,
     analyses,
     apiKey,
-    deletion: createDeletionStore(history, snackbar),
+    campaigns,
+    deletion: createDeletionStore({ history, campaigns, snackbar }),
     linkInput: createLinkInputStore(analyses, settings),
     security: createSecurityStore({ services, analyses, apiKey }),
-    campaigns: createCampaignStore({ services, settings, snackbar }),
     batch: createBatchStore({ services, analyses }),
   };
 }

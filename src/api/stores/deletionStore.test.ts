@@ -37,6 +37,13 @@ describe('deleteEntry', () => {
 });
 
 describe('clearHistory', () => {
+  it('removes the tag suggestions', async () => {
+    const { campaigns, deletion, storage } = await createTestStores();
+    await campaigns.getState().recordSuggestions([{ key: 'utm_source', value: 'news' }]);
+    await deletion.getState().clearHistory();
+    expect([...storage.items]).toEqual([]);
+  });
+
   it('keeps the settings', async () => {
     const { deletion, storage } = await createTestStores({ analyses, settings: { theme: 'dark' } });
     await deletion.getState().clearHistory();

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { CampaignStore } from './campaignStore';
 import type { HistoryStore } from './historyStore';
 import type { SnackbarStore } from './snackbarStore';
 
@@ -12,10 +13,13 @@ type DeletionState = {
   /** Hides the entry and restarts the undo period. */
   deleteEntry(key: string): void;
   undoDeletions(): void;
+  /** Also removes the tag suggestions, which are parts of earlier links. */
   clearHistory(): Promise<void>;
 };
 
-export function createDeletionStore(history: HistoryStore, snackbar: SnackbarStore) {
+type Dependencies = { history: HistoryStore; campaigns: CampaignStore; snackbar: SnackbarStore };
+
+export function createDeletionStore({ history, campaigns, snackbar }: Dependencies) {
   let commitTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<DeletionState>((set, get) => {
@@ -59,7 +63,11 @@ export function createDeletionStore(history: HistoryStore, snackbar: SnackbarSto
 
       undoDeletions: () => unhideKeys(endUndoPeriod()),
 
-      clearHistory: () => commitRemoval(history.getState().removeAllAnalyses),
+      clearHistory: () =>
+        commitRemoval(async () => {
+          await history.getState().removeAllAnalyses();
+          await campaigns.getState().clearSuggestions();
+        }),
     };
   });
 }
