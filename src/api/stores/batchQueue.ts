@@ -23,6 +23,8 @@ export function createBatchQueue(
   onChange: (state: QueueState) => void,
 ) {
   const queuedProfiles = new Map<AnalysisStore, DeviceProfile>();
+  // Excludes a run that the user starts on Result, which a pause must not abort.
+  const runningStores = new Set<AnalysisStore>();
   let status: QueueStatus = 'idle';
   let abortController: AbortController | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -46,13 +48,16 @@ export function createBatchQueue(
       dequeueLink(store);
       return;
     }
-    const { runAnalysis, cancelRun } = store.getState();
+    const { runAnalysis } = store.getState();
     const options = { deviceProfile: queuedProfiles.get(store), scheduleHop, isUnattended: true };
-    signal.addEventListener('abort', cancelRun);
+    runningStores.add(store);
     // An unexpected error leaves its link unchecked, and must not stop the other links.
     const runResult = await runAnalysis(options).catch(() => 'cancelled');
-    signal.removeEventListener('abort', cancelRun);
-    if (!signal.aborted && runResult !== 'offline') {
+    if (signal.aborted) {
+      return;
+    }
+    runningStores.delete(store);
+    if (runResult !== 'offline') {
       dequeueLink(store);
     }
   }
@@ -71,6 +76,8 @@ export function createBatchQueue(
   function abortRuns(): void {
     clearTimeout(retryTimer);
     abortController?.abort();
+    runningStores.forEach((store) => store.getState().cancelRun());
+    runningStores.clear();
   }
 
   async function resumeQueue(): Promise<void> {

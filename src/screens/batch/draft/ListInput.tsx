@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { formatCount } from '../../../api/text/formatCount';
@@ -31,7 +32,13 @@ export function ListInput({ errorMessage, onPaste }: Props) {
   const { batch } = useStores();
   const text = useStore(batch, (state) => state.draft.text);
   const { pasteText } = useClipboard();
+  const [clearedText, setClearedText] = useState('');
   const setText = (nextText: string) => batch.getState().changeDraft({ text: nextText });
+
+  function clearText() {
+    setClearedText(text);
+    setText('');
+  }
 
   function appendText(pastedText: string) {
     batch.getState().appendText(pastedText);
@@ -45,7 +52,7 @@ export function ListInput({ errorMessage, onPaste }: Props) {
       ) : (
         <TextField
           label="Links to check"
-          placeholder="Paste a column or table from a spreadsheet, with up to 1,000 links"
+          placeholder="Paste up to 1,000 links, as a list or a spreadsheet table"
           value={text}
           onChangeText={setText}
           errorMessage={errorMessage}
@@ -63,7 +70,10 @@ export function ListInput({ errorMessage, onPaste }: Props) {
           onPress={() => pasteText(appendText)}
           style={styles.pasteButton}
         />
-        {text !== '' && <Button label="Clear list" icon="close" onPress={() => setText('')} />}
+        {text !== '' && <Button label="Clear list" icon="close" onPress={clearText} />}
+        {text === '' && clearedText !== '' && (
+          <Button label="Undo clear" icon="undo" onPress={() => setText(clearedText)} />
+        )}
       </WrapRow>
     </>
   );

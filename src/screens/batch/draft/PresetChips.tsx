@@ -1,25 +1,36 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { sanitizeText } from '../../../api/text/sanitizeText';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { SecondaryText } from '../../../components/SecondaryText';
 import { SettingLabel } from '../../../components/SettingLabel';
+import { spacing } from '../../../theme';
 import { useStores } from '../../AppContext';
+import { useAppNavigation } from '../../navigation';
 
 const NO_PRESET = { value: '', label: 'None' };
 
 export function PresetChips() {
   const { batch, campaigns } = useStores();
+  const navigation = useAppNavigation();
   const presets = useStore(campaigns, (state) => state.presets);
   const presetId = useStore(batch, (state) => state.draft.presetId);
   const selectedPreset = presets.find(({ id }) => id === presetId);
 
   if (presets.length === 0) {
     return (
-      <SettingLabel
-        label="Campaign preset"
-        description="Save a preset in Build link to tag every link here at once."
-      />
+      <View>
+        <SettingLabel
+          label="Campaign preset"
+          description="Save tags as a preset to set them on every link."
+        />
+        <Button
+          label="Open Build link"
+          icon="link-plus"
+          onPress={() => navigation.navigate('Editor')}
+          style={styles.editorButton}
+        />
+      </View>
     );
   }
   return (
@@ -39,3 +50,7 @@ export function PresetChips() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  editorButton: { alignSelf: 'flex-start', marginStart: -spacing.sm, marginBottom: -spacing.sm },
+});
