@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { sanitizeText } from '../../../api/text/sanitizeText';
+import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { SecondaryText } from '../../../components/SecondaryText';
 import { SettingLabel } from '../../../components/SettingLabel';
