@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { SCANNER_ERROR_CODES } from '../security/scannerErrorCodes';
 
+/** A URL has at most one completed check and one later attempt that is queued or has failed. */
 export const securityCheckSchema = z.object({
   /** The URL in the redirect chain that the check is about. */
   hopUrl: z.string(),

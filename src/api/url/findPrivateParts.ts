@@ -17,8 +17,9 @@ export type PrivateParts = {
 };
 
 // The lookahead excludes "logo@2x.png" and "package@1.2.3-beta.final".
-const EMAIL_ADDRESS = /[^\s/=@]@(?!\dx\.|v?\d+\.\d)(?:[\p{L}\d-]+\.)+\p{L}{2}/u;
-const URL_OR_PATH = /^(?:https?:)?\//i;
+const EMAIL_ADDRESS =
+  /[^\s/=@]@(?!\dx\.|v?\d+\.\d)(?:[a-z\d\u00c0-\uffff-]+\.)+[a-z\u00c0-\uffff]{2}/i;
+const URL_OR_PATH = /^(?:https?:)?\/|\?\w+=/i;
 const PLACEHOLDER_ORIGIN = 'https://unknown.invalid';
 const WORD_DIRECTORIES = /^(?:\/[a-z]{1,12}(?:[_-][a-z]{1,12})*(?=\/|$))*/;
 // Text under more layers of encoding than this is not inspected, and counts as a token.

@@ -39,7 +39,7 @@ export function ApiKeyCard() {
       </WrapRow>
       <TextField
         label="VirusTotal API key"
-        placeholder={isSaved ? 'Paste a new key' : 'Paste your key'}
+        placeholder={isSaved ? 'New key' : 'Your key'}
         secureTextEntry
         importantForAutofill="no"
         returnKeyType="done"

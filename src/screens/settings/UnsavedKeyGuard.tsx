@@ -1,5 +1,6 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAppNavigation } from '../navigation';
 
@@ -7,7 +8,12 @@ import { useAppNavigation } from '../navigation';
 export function UnsavedKeyGuard({ hasUnsavedKey }: { hasUnsavedKey: boolean }) {
   const navigation = useAppNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedKey, ({ data }) => setPendingAction(data.action));
+  // Under another screen the dialog would be hidden, and a deep link would appear to do nothing.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasUnsavedKey && isFocused, ({ data }) => {
+    Keyboard.dismiss();
+    setPendingAction(data.action);
+  });
 
   return (
     pendingAction && (

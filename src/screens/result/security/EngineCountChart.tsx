@@ -8,10 +8,13 @@ import { spacing, useAppTheme } from '../../../theme';
 /** A stacked bar of the four counts, and a legend that states each one. */
 export function EngineCountChart({ counts }: { counts: EngineCounts }) {
   const { colors, tones } = useAppTheme();
+  // Most engines miss any given threat, so a flagged link must not get a mostly green bar.
+  const isFlagged = counts.malicious + counts.suspicious > 0;
+  const harmlessColor = isFlagged ? colors.outlineVariant : tones.success.foreground;
   const categories = [
     { label: 'malicious', count: counts.malicious, color: tones.danger.foreground },
     { label: 'suspicious', count: counts.suspicious, color: tones.caution.foreground },
-    { label: 'harmless', count: counts.harmless, color: tones.success.foreground },
+    { label: 'harmless', count: counts.harmless, color: harmlessColor },
     { label: 'undetected', count: counts.undetected, color: colors.outline },
   ];
 
