@@ -5,13 +5,13 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { ScreenProps } from '../navigation';
 import { BaseField } from './BaseField';
 import { CampaignCard } from './CampaignCard';
-import { DiscardDialog } from './DiscardDialog';
 import { EditorFooter } from './EditorFooter';
 import { EditorShareButtons } from './EditorShareButtons';
 import { FragmentField } from './FragmentField';
 import { ParamList } from './ParamList';
 import { PresetsCard } from './PresetsCard';
 import { RepairNotices } from './RepairNotices';
+import { UnsavedEditsGuard } from './UnsavedEditsGuard';
 import { useLinkActions } from './useLinkActions';
 import { VersionChips } from './VersionChips';
 
@@ -36,7 +36,7 @@ export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Edi
         <PresetsCard store={store} />
       </ScreenScrollView>
       <EditorFooter store={store} actions={actions} />
-      <DiscardDialog store={store} />
+      <UnsavedEditsGuard store={store} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { SecondaryText } from '../../components/SecondaryText';
 import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -15,7 +16,6 @@ import { useApiKeyStatus } from '../hooks/useApiKeyStatus';
 import { useClipboard } from '../hooks/useClipboard';
 import { useOpenInBrowser } from '../hooks/useOpenInBrowser';
 import { RemoveKeyButton } from './RemoveKeyButton';
-import { UnsavedKeyGuard } from './UnsavedKeyGuard';
 import { useApiKeyForm } from './useApiKeyForm';
 
 const API_KEY_PAGE_URL = 'https://www.virustotal.com/gui/my-apikey';
@@ -91,7 +91,11 @@ export function ApiKeyCard() {
           style={styles.link}
         />
       </View>
-      <UnsavedKeyGuard hasUnsavedKey={form.hasText} />
+      <LeaveGuard
+        title="Leave without saving the key?"
+        confirmLabel="Leave"
+        isActive={form.hasText}
+      />
     </Card>
   );
 }

@@ -60,7 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </Card>
         <SecondaryText variant="bodySmall" style={styles.about}>
-          Linkloupe {packageJson.version} · No accounts, no server, no tracking
+          Linkloupe {packageJson.version} · No accounts, no server
         </SecondaryText>
       </ScreenScrollView>
     </Screen>
