@@ -19,6 +19,10 @@ describe('parseUrl', () => {
     },
   );
 
+  it('rejects an international host that is too long for DNS', () => {
+    expect(parseUrl(`https://${'ü'.repeat(300)}.example/`)).toBeNull();
+  });
+
   it('gives the components of the underlying parser for any ASCII URL', () => {
     const getComponents = (url) =>
       url && [url.href, url.origin, url.host, url.port, url.pathname, url.search, url.hash];

@@ -22,6 +22,8 @@ export type ParsedUrl = Readonly<
 const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const FORBIDDEN_HOST_CHARACTER = /[^!-~]|[#%/:<>?@[\\\]^|]/;
 const IDNA_OPTIONS = { checkBidi: true, checkJoiners: true };
+// Punycode encoding takes quadratic time, and DNS resolves no name of this length.
+const MAX_IDNA_INPUT_LENGTH = 255;
 
 // An http or https URL with nothing that parsing would change: no userinfo, port, IP address,
 // upper-case host or character to encode.
@@ -39,6 +41,14 @@ function splitPlainUrl(input: string): ParsedUrl | null {
   const authority = { username: '', password: '', host, hostname: host, port: '' };
   const href = origin + pathname + search + hash;
   return { href, origin, protocol, ...authority, pathname, search, hash };
+}
+
+/** Returns null if `hostname` has no valid ASCII form. */
+function convertToPunycode(hostname: string): string | null {
+  const asciiHostname =
+    hostname.length <= MAX_IDNA_INPUT_LENGTH ? toASCII(hostname, IDNA_OPTIONS) : null;
+  // IDNA mapping can produce a delimiter: "a.io／b.io" maps to "a.io/b.io".
+  return asciiHostname && !FORBIDDEN_HOST_CHARACTER.test(asciiHostname) ? asciiHostname : null;
 }
 
 export function isHttpUrl(url: ParsedUrl): boolean {
@@ -60,9 +70,8 @@ export function parseUrl(input: string, baseUrl?: string): ParsedUrl | null {
     return url;
   }
 
-  // IDNA mapping can produce a delimiter: "a.io／b.io" maps to "a.io/b.io".
-  const asciiHostname = toASCII(url.hostname, IDNA_OPTIONS);
-  if (!asciiHostname || FORBIDDEN_HOST_CHARACTER.test(asciiHostname)) {
+  const asciiHostname = convertToPunycode(url.hostname);
+  if (asciiHostname === null) {
     return null;
   }
   // The setter parses the host again, and keeps the previous value if the new one is invalid.
