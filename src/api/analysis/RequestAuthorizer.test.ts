@@ -85,6 +85,15 @@ describe('local addresses', () => {
     expect((await analyzeRoutes(routes, { url: LOCAL_URL })).pauseReason).toBe('local_address');
   });
 
+  it('pauses when a public host leads to another port of the typed local host', async () => {
+    const url = 'http://localhost:3000/';
+    const routes = {
+      [url]: redirectTo(START_URL),
+      [START_URL]: redirectTo('http://localhost:4000/'),
+    };
+    expect((await analyzeRoutes(routes, { url })).pauseReason).toBe('local_address');
+  });
+
   it('asks once per host, across a retrace too', async () => {
     const confirmRequest = jest.fn(approveRequest);
     await analyzeRoutes(

@@ -13,7 +13,8 @@ type Authorization =
 /** Asks the user before a request that could do harm, and keeps the approvals of one analysis. */
 export class RequestAuthorizer {
   private readonly options: AnalysisOptions;
-  private readonly approvedLocalHostnames = new Set<string>();
+  /** A host includes its port, because another port is another service. */
+  private readonly approvedLocalHosts = new Set<string>();
   private readonly approvedOneTimeUrls = new Set<string>();
   private hasSeenPublicHost = false;
 
@@ -22,7 +23,7 @@ export class RequestAuthorizer {
   }
 
   async authorizeRequest(url: string, parsedUrl: ParsedUrl): Promise<Authorization> {
-    if (!(await this.authorizeHost(url, parsedUrl.hostname))) {
+    if (!(await this.authorizeHost(url, parsedUrl))) {
       return { isApproved: false, pauseReason: 'local_address' };
     }
 
@@ -42,17 +43,17 @@ export class RequestAuthorizer {
     return this.approvedOneTimeUrls.size > 0;
   }
 
-  private async authorizeHost(url: string, hostname: string): Promise<boolean> {
+  private async authorizeHost(url: string, { host, hostname }: ParsedUrl): Promise<boolean> {
     if (!isLocalHostname(hostname)) {
       this.hasSeenPublicHost = true;
       return true;
     }
     // Before the first public host, a local address comes from the user or the user's own network.
-    const shouldAsk = this.hasSeenPublicHost && !this.approvedLocalHostnames.has(hostname);
+    const shouldAsk = this.hasSeenPublicHost && !this.approvedLocalHosts.has(host);
     if (shouldAsk && !(await this.askUser({ url, reason: 'local_address' }))) {
       return false;
     }
-    this.approvedLocalHostnames.add(hostname);
+    this.approvedLocalHosts.add(host);
     return true;
   }
 

@@ -97,6 +97,8 @@ describe('cookies', () => {
     ['id=1', 'https://www.a.example/', undefined],
     ['id=1; Domain=b.example', TARGET_URL, undefined],
     ['id=1; Secure', 'http://a.example/', undefined],
+    ['id=1; Secure', 'https://a.example/', 'id=1'],
+    ['id=1; Path=/account', 'https://a.example/', undefined],
     ['id=1; Max-Age=0', 'https://a.example/', undefined],
     ['a=1; Expires=Wed, 21 Oct 2099 07:28:00 GMT, b=2', 'https://a.example/', 'a=1; b=2'],
   ])('after "%s", sends to %s the cookie %s', async (setCookie, nextUrl, expectedCookie) => {

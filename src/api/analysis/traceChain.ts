@@ -35,7 +35,7 @@ export async function traceChain(startUrl: string, options: TraceOptions): Promi
   while (target.parsedUrl !== null && isHttpUrl(target.parsedUrl)) {
     const { url, parsedUrl } = target;
     const requestUrl = getRequestUrl(parsedUrl.href);
-    const cookieHeader = cookieStore.getCookieHeader(requestUrl);
+    const cookieHeader = cookieStore.getCookieHeader(parsedUrl);
     if (isLoop({ requestUrl, cookieHeader }, visits)) {
       return buildFailedResult(hops, url, 'loop_detected');
     }
@@ -62,7 +62,7 @@ export async function traceChain(startUrl: string, options: TraceOptions): Promi
     if (response.redirect === null) {
       return buildDoneResult(hops, url, describeDestination(parsedUrl, response, hops));
     }
-    cookieStore.saveCookies(requestUrl, response.headers);
+    cookieStore.saveCookies(parsedUrl, response.headers);
     target = response.redirect.target;
   }
 

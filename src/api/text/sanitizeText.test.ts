@@ -3,6 +3,7 @@ import { sanitizeText, sanitizeUrl } from './sanitizeText';
 describe('sanitizeText', () => {
   it.each([
     ['removes a bidirectional override', 'a\u202eb\u202c', 'ab'],
+    ['removes a direction mark', 'a\u200fb', 'ab'],
     ['removes a terminal escape', '\u001b[2Ja', '[2Ja'],
     ['replaces line breaks with spaces', 'a\nb\u2028c', 'a b c'],
     [

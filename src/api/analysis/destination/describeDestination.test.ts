@@ -61,13 +61,18 @@ describe('blocks', () => {
     ['a 429', serveArticle('Slow down', 429)],
     ['a challenge header', serveArticle('Un instant', 200, { 'CF-Mitigated': 'challenge' })],
     ['a challenge title', serveArticle('Just a moment...')],
+    ['a robot check', serveArticle('Robot or human?')],
     ['an ambiguous title on an error', serveArticle('Access Denied', 503)],
     ['an ambiguous title without content', serveHtml('<title>Are you a robot?</title>')],
-  ])('recognizes %s and stores no title', async (_name, response) => {
-    expect(await analyzeResponse(response)).toMatchObject({
-      destinationState: 'blocked',
-      title: null,
-    });
+  ])('recognizes %s', async (_name, response) => {
+    expect((await analyzeResponse(response)).destinationState).toBe('blocked');
+  });
+
+  it.each([
+    ['Just a moment...', 200],
+    ['Forbidden', 403],
+  ])('does not store the title "%s" with status %i', async (title, statusCode) => {
+    expect((await analyzeResponse(serveArticle(title, statusCode))).title).toBeNull();
   });
 
   it.each([
@@ -89,6 +94,11 @@ describe('sign-in pages', () => {
     ['host', 'https://login.b.example/', serveArticle('Welcome')],
     ['title', TARGET_URL, serveArticle('Sign in – Accounts')],
     ['password field', TARGET_URL, serveHtml('<form><input type="password"></form>')],
+    [
+      'return parameter under an article directory',
+      'https://b.example/blog/wp-login.php?redirect_to=https://a.example/start',
+      serveArticle('Welcome'),
+    ],
     ['path, with status 403', LOGIN_URL, serveArticle('Welcome', 403)],
   ])('recognizes one by its %s', async (_name, url, response) => {
     expect(await analyzeRedirectTo(url, response)).toMatchObject({

@@ -1,16 +1,8 @@
-import { decodePercentEncoding } from '../../url/decodePercentEncoding';
-import { parseDomain } from '../../url/parseDomain';
+import { getRegistrableDomain } from '../../url/parseDomain';
 import { parseHttpUrl, type ParsedUrl } from '../../url/parseUrl';
 import type { Hop } from '../analysisResult';
+import { getReturnReference } from './getReturnReference';
 import { isSignInUrl } from './isSignInPage';
-
-// OAuth's redirect_uri is absent because it names a callback and not a page.
-const RETURN_PARAM =
-  /[?&](?:next|continue|dest|destination|goto|(?:return|(?:session_?)?redirect)(?:[-_]?(?:to|url|path))?)=((?:https?|\/|%2f)[^&]*)/i;
-
-function getSite({ hostname }: ParsedUrl): string {
-  return parseDomain(hostname).domain ?? hostname;
-}
 
 /** Whether the URLs differ only as a redirect to https, to "www." or to a trailing slash does. */
 function isSamePage(left: ParsedUrl, right: ParsedUrl): boolean {
@@ -20,12 +12,13 @@ function isSamePage(left: ParsedUrl, right: ParsedUrl): boolean {
 
 /** A return URL on a site outside `chain` is ignored, because no hop has checked that site. */
 function findReturnUrl(signInUrl: ParsedUrl, chain: ParsedUrl[]): ParsedUrl | null {
-  const value = RETURN_PARAM.exec(signInUrl.search)?.[1];
-  const url =
-    value === undefined ? null : parseHttpUrl(decodePercentEncoding(value), signInUrl.href);
-  return url !== null && !isSignInUrl(url) && chain.map(getSite).includes(getSite(url))
-    ? url
-    : null;
+  const reference = getReturnReference(signInUrl);
+  const url = reference === null ? null : parseHttpUrl(reference, signInUrl.href);
+  if (url === null || isSignInUrl(url)) {
+    return null;
+  }
+  const chainDomains = chain.map(({ hostname }) => getRegistrableDomain(hostname));
+  return chainDomains.includes(getRegistrableDomain(url.hostname)) ? url : null;
 }
 
 /**

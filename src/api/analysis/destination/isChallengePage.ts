@@ -19,6 +19,7 @@ const CHALLENGE_TITLES = [
   /^access to this page has been denied\.?$/i,
   /^checking your browser(?: before accessing|\.\.\.|…|$)/i,
   /^(?:making sure you['’]re not a bot!|pardon our interruption|vercel security checkpoint)$/i,
+  /^robot (?:check|or human\?)$/i,
   /^sucuri website firewall - access denied$/i,
 ];
 

@@ -1,12 +1,12 @@
 import type { ParsedUrl } from '../../url/parseUrl';
 import type { Page } from '../page/PageCollector';
+import { getReturnReference } from './getReturnReference';
 
 const SIGN_IN_HOSTNAME = /^(?:login|logon|signin|sso|auth|idp)\.[^.]+\./;
 const SIGN_IN_PATHS = [
   /\/(?:wp-|service|user[-_]?)?(?:log|sign)[-_]?[io]n(?:\.\w+)?(?:[/;]|$)/i,
   /\/(?:auth|authenticate|authorize|authwall|sso|saml2?|sessions?\/new|adfs\/ls)\/?$/i,
 ];
-// A page under one of these is about signing in, and is not a form.
 const ARTICLE_PATH =
   /\/(?:articles?|blog|docs?|guides?|help|questions|reference|tags?|topics?|wiki)\//i;
 
@@ -17,10 +17,16 @@ const SIGN_IN_TITLES = [
   /^(?:zaloguj się|giriş yap|войти|вход|ログイン|登录|登入|로그인|تسجيل الدخول)$/i,
 ];
 
-export function isSignInUrl({ hostname, pathname }: ParsedUrl): boolean {
+/** "/docs/login" is about signing in, while "/docs/login?next=/docs/private" is a form. */
+function isArticleUrl(url: ParsedUrl): boolean {
+  return ARTICLE_PATH.test(url.pathname) && getReturnReference(url) === null;
+}
+
+export function isSignInUrl(url: ParsedUrl): boolean {
+  const { hostname, pathname } = url;
   const hasSignInName =
     SIGN_IN_HOSTNAME.test(hostname) || SIGN_IN_PATHS.some((pattern) => pattern.test(pathname));
-  return hasSignInName && !ARTICLE_PATH.test(pathname);
+  return hasSignInName && !isArticleUrl(url);
 }
 
 function isSignInTitle(title: string): boolean {
@@ -30,7 +36,6 @@ function isSignInTitle(title: string): boolean {
 }
 
 export function isSignInPage(url: ParsedUrl, page: Page): boolean {
-  const hasSignInTitle =
-    isSignInTitle(page.metadata.title ?? '') && !ARTICLE_PATH.test(url.pathname);
+  const hasSignInTitle = isSignInTitle(page.metadata.title ?? '') && !isArticleUrl(url);
   return page.isPasswordForm || hasSignInTitle || isSignInUrl(url);
 }

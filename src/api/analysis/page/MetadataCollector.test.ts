@@ -35,6 +35,7 @@ describe('the title', () => {
     ['has its whitespace collapsed', '\n  Spring&nbsp;\tSale ', 'Spring Sale'],
     ['loses control and override characters', 'a\u0007b\u202ec\u009fd', 'abcd'],
     ['keeps the joiners that spelling needs', 'می\u200cخواهم', 'می\u200cخواهم'],
+    ['keeps direction marks', 'שלום!\u200f', 'שלום!\u200f'],
     ['is cut to 300 characters', 'a'.repeat(400), 'a'.repeat(300)],
     ['is not cut inside a surrogate pair', `${'a'.repeat(299)}😀`, 'a'.repeat(299)],
     ['is null if it is blank', ' ', null],
@@ -88,6 +89,16 @@ describe('the attribution', () => {
       author: 'City Desk, Newsroom',
       publishedDate: '2026-03-01',
     });
+  });
+
+  it('skips a JSON-LD script that takes the total past 64 KB', async () => {
+    const text = 'a'.repeat(40_000);
+    const { attribution } = await analyzeHtml(
+      createLinkedData({ '@type': 'ItemList', text }) +
+        createLinkedData({ '@type': 'Article', author: 'Skipped', text }) +
+        createLinkedData({ '@type': 'Article', author: 'Newsroom' }),
+    );
+    expect(attribution.author).toBe('Newsroom');
   });
 
   it.each([

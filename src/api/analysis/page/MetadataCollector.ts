@@ -1,3 +1,4 @@
+import { removeControlCharacters } from '../../text/sanitizeText';
 import type { AnalysisResult, PageAttribution } from '../analysisResult';
 import { truncateText } from '../truncateText';
 import { parseLinkedData } from './parseLinkedData';
@@ -35,12 +36,10 @@ const FIELDS = {
 
 export const META_NAMES = Object.values(FIELDS).flatMap(({ metaNames }) => metaNames);
 
-// Control characters other than whitespace, and directional embeddings, overrides and isolates.
-const UNPRINTABLE_CHARACTER = /[^\s!-~\u00a0-\uffff]|[\u202a-\u202e\u2066-\u2069]/g;
 const PROFILE_URL = /^(?:https?:\/\/|www\.\S+\/)/i;
 
 function cleanText(text: string): string {
-  return text.replace(UNPRINTABLE_CHARACTER, '').replace(/\s+/g, ' ').trim();
+  return removeControlCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 /** Keeps the first non-empty value from each source of metadata, and chooses among the sources. */

@@ -1,5 +1,6 @@
 import type { Handler } from 'htmlparser2';
 import { findScriptNavigation, type ScriptNavigation } from '../redirects/findScriptNavigation';
+import { isNoScriptVersion } from '../redirects/isNoScriptVersion';
 import { parseRefresh } from '../redirects/parseRefresh';
 import { resolveNavigation, type RedirectTarget } from '../redirects/resolveTarget';
 import { ContentDetector } from './ContentDetector';
@@ -7,6 +8,7 @@ import { decodeAttribute, decodeText } from './decodeHtml';
 import { MetadataCollector, type PageMetadata } from './MetadataCollector';
 import { hasMetadataMarker, hasTitleMarker } from './metadataMarkers';
 import { resolveHref } from './resolveHref';
+import { runInTimeSlice } from './runInTimeSlice';
 
 export type Page = {
   url: string;
@@ -15,8 +17,6 @@ export type Page = {
   /** Whether the page is small and has no content of its own. */
   isMinimal: boolean;
   refreshTarget: RedirectTarget | null;
-  /** Null if the page has content of its own. */
-  noscriptRefreshTarget: RedirectTarget | null;
   /** Null unless `isMinimal`. */
   scriptNavigation: ScriptNavigation | null;
   /** Whether the page is minimal and has one password field. A form to set a password has two. */
@@ -81,18 +81,17 @@ export class PageCollector implements Partial<Handler> {
     );
   }
 
-  buildPage(): Page {
+  async buildPage(): Promise<Page> {
     // A truncated page can end inside its title.
     this.endCapture();
     const isMinimal = this.isMinimal();
     return {
       url: this.url,
       baseUrl: this.getBaseUrl(),
-      metadata: this.metadata.buildMetadata(this.getBaseUrl()),
+      metadata: await runInTimeSlice(() => this.metadata.buildMetadata(this.getBaseUrl())),
       isMinimal,
-      refreshTarget: this.refreshTarget,
-      noscriptRefreshTarget: this.content.hasContent ? null : this.noscriptRefreshTarget,
-      scriptNavigation: isMinimal ? findScriptNavigation(this.scripts) : null,
+      refreshTarget: this.refreshTarget ?? this.selectNoscriptRefreshTarget(),
+      scriptNavigation: isMinimal ? await findScriptNavigation(this.scripts) : null,
       isPasswordForm: isMinimal && this.passwordFieldCount === 1,
     };
   }
@@ -204,6 +203,12 @@ export class PageCollector implements Partial<Handler> {
         break;
     }
     this.capturedElement = null;
+  }
+
+  private selectNoscriptRefreshTarget(): RedirectTarget | null {
+    const target = this.noscriptRefreshTarget;
+    const page = { url: this.url, hasContent: this.content.hasContent, isLarge: this.isLarge };
+    return target === null || isNoScriptVersion(target.url, page) ? null : target;
   }
 
   private isInHead(): boolean {

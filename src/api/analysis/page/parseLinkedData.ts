@@ -4,8 +4,9 @@ type LinkedData = { author: string; publisher: string; datePublished: string };
 type JsonObject = Record<string, unknown>;
 
 // These bound the time that one page can block the UI.
-const MAX_JSON_LENGTH = 64 * 1024;
+const MAX_TOTAL_JSON_LENGTH = 64 * 1024;
 const MAX_ITEM_COUNT = 20;
+const MAX_STRING_LENGTH = 1000;
 
 // Other types, such as Review and Comment, have an author who is not the page's.
 const PAGE_TYPE = /(?:Article|Posting|Page|Report|Recipe|VideoObject)$/;
@@ -22,7 +23,22 @@ function listObjects(value: unknown): JsonObject[] {
 }
 
 function listStrings(value: unknown): string[] {
-  return listItems(value).filter((item) => typeof item === 'string');
+  return listItems(value)
+    .filter((item) => typeof item === 'string')
+    .map((text) => text.slice(0, MAX_STRING_LENGTH));
+}
+
+/** Skips each text that would take the total length past `MAX_TOTAL_JSON_LENGTH`. */
+function selectJsonTexts(jsonTexts: string[]): string[] {
+  const selectedTexts: string[] = [];
+  let totalLength = 0;
+  for (const json of jsonTexts.slice(0, MAX_ITEM_COUNT)) {
+    if (totalLength + json.length <= MAX_TOTAL_JSON_LENGTH) {
+      selectedTexts.push(json);
+      totalLength += json.length;
+    }
+  }
+  return selectedTexts;
 }
 
 function parseNodes(json: string): JsonObject[] {
@@ -43,10 +59,7 @@ function joinNames(entities: unknown, nodesById: Map<unknown, JsonObject>): stri
 
 /** Reads schema.org attribution from the texts of a page's JSON-LD scripts. */
 export function parseLinkedData(jsonTexts: string[]): LinkedData {
-  const nodes = jsonTexts
-    .slice(0, MAX_ITEM_COUNT)
-    .filter((json) => json.length <= MAX_JSON_LENGTH)
-    .flatMap(parseNodes);
+  const nodes = selectJsonTexts(jsonTexts).flatMap(parseNodes);
   const nodesById = new Map(
     nodes.filter((node) => '@id' in node).map((node) => [node['@id'], node]),
   );

@@ -49,7 +49,7 @@ async function parsePage(url: string, reader: BodyReader, charset: string): Prom
       await runInTimeSlice(() => parser.parseNextText());
     }
   }
-  return runInTimeSlice(() => collector.buildPage());
+  return collector.buildPage();
 }
 
 /**

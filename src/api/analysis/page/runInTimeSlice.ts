@@ -8,7 +8,7 @@ let busyMs = 0;
 /**
  * On React Native, a timer waits for the next frame and does not fire in the Android background,
  * and setImmediate is a microtask. An idle callback is a task of the runtime's own scheduler, which
- * runs right after pending input and rendering. Node has no idle callbacks.
+ * runs right after pending input and rendering.
  */
 function waitForMacrotask(): Promise<void> {
   return new Promise((resolve) => {

@@ -125,6 +125,16 @@ describe('refreshes', () => {
   });
 
   it.each([
+    { 'Content-Type': 'application/vnd.android.package-archive' },
+    { 'Content-Disposition': 'attachment' },
+  ])('ignores the Refresh header of a download with %j', async (headers) => {
+    const result = await analyzeRoutes({
+      [START_URL]: { headers: { ...headers, Refresh: `0;url=${TARGET_URL}` } },
+    });
+    expect(result).toMatchObject({ finalUrl: START_URL, destinationState: 'download' });
+  });
+
+  it.each([
     ['in upper case without quotes', `<META HTTP-EQUIV=Refresh CONTENT=0;URL=${TARGET_URL}>`],
     ['with character references', createRefreshTag('&#39;https://b.example&#x2F;target&#39;')],
     ['relative to <base>', `<base href="https://b.example/">${createRefreshTag('target')}`],
@@ -141,6 +151,10 @@ describe('refreshes', () => {
       'in <noscript> on a large page without content',
       `${LARGE_STYLE}<noscript>${REFRESH_TAG}</noscript>`,
     ],
+    [
+      'in <noscript> to another site, on a page with content',
+      `<noscript>${REFRESH_TAG}</noscript>${PAGE_CONTENT}`,
+    ],
   ])('follows a meta refresh %s', async (_name, html) => {
     expect(await analyzeHtml(html)).toMatchObject({
       finalUrl: TARGET_URL,
@@ -153,8 +167,12 @@ describe('refreshes', () => {
     ['in a comment', `<!-- ${REFRESH_TAG} -->`],
     ['in a template', `<template>${REFRESH_TAG}</template>`],
     [
-      'in <noscript> on a page with content',
-      `<noscript>${REFRESH_TAG}</noscript><body>${LARGE_STYLE}${PAGE_CONTENT}`,
+      'in <noscript> to the same site, on a page with content',
+      `<noscript>${createRefreshTag('//m.a.example/')}</noscript><body>${LARGE_STYLE}${PAGE_CONTENT}`,
+    ],
+    [
+      'in <noscript> to instructions on another site, on a page with content',
+      `<noscript>${createRefreshTag('//enable-javascript.example/')}</noscript>${PAGE_CONTENT}`,
     ],
     [
       "to a large web app's no-script version",

@@ -1,4 +1,5 @@
 import { getHeader } from '../../http/getHeader';
+import { parseContentDisposition, parseContentType } from '../../http/parseContentHeaders';
 import type { HttpHeaders } from '../../services';
 import { isHttpUrl } from '../../url/parseUrl';
 import { unwrapOneLayer } from '../../url/unwrapUrl';
@@ -12,8 +13,8 @@ export type Redirect = { kind: RedirectKind; target: RedirectTarget };
 type ResponseHead = { url: string; statusCode: number; headers: HttpHeaders };
 
 const REDIRECT_STATUS_CODES = [301, 302, 303, 307, 308];
-const NO_SCRIPT_URL =
-  /no[-_]?(?:js|script)|enable[-_]?js|javascript|(?:bad|unsupported)[-_]?browser/i;
+// A browser saves these or passes them to a viewer, and ignores their Refresh header.
+const FILE_MEDIA_TYPE = /^application\/(?!xhtml|xml|json)/;
 
 /** A Location without a fragment keeps the fragment of the URL that was requested. */
 function inheritFragment(target: RedirectTarget, requestedUrl: string): RedirectTarget {
@@ -31,26 +32,23 @@ export function findHttpRedirect({ url, statusCode, headers }: ResponseHead): Re
     : null;
 }
 
+function isFileResponse(headers: HttpHeaders): boolean {
+  const { mediaType } = parseContentType(headers);
+  return FILE_MEDIA_TYPE.test(mediaType ?? '') || parseContentDisposition(headers).isAttachment;
+}
+
 export function findRefreshHeaderRedirect({ url, headers }: ResponseHead): Redirect | null {
   const reference = parseRefresh(getHeader(headers, 'Refresh') ?? '');
-  const target = reference === null ? null : resolveNavigation(reference, { url });
+  if (reference === null || isFileResponse(headers)) {
+    return null;
+  }
+  const target = resolveNavigation(reference, { url });
   return target === null ? null : { kind: 'refresh_header', target };
 }
 
-/**
- * A browser ignores `<noscript>`, but on a page without content its refresh shows where the scripts
- * lead. A large page without content can also be a web app that points to its no-script version.
- */
-function getNoscriptTarget({
-  noscriptRefreshTarget: target,
-  isMinimal,
-}: Page): RedirectTarget | null {
-  return target !== null && (isMinimal || !NO_SCRIPT_URL.test(target.url)) ? target : null;
-}
-
 export function findPageRedirect(page: Page): Redirect | null {
-  const refreshTarget = page.refreshTarget ?? getNoscriptTarget(page);
-  const scriptReference = page.scriptNavigation?.reference ?? null;
+  const { refreshTarget, scriptNavigation } = page;
+  const scriptReference = scriptNavigation?.reference ?? null;
   const scriptTarget = scriptReference === null ? null : resolveNavigation(scriptReference, page);
   // A script runs before any refresh is due, so it wins if the two disagree.
   if (scriptTarget !== null && scriptTarget.url !== refreshTarget?.url) {

@@ -22,8 +22,8 @@ describe('findScriptNavigation', () => {
     '$(document).ready(function () { location = "/a" })',
     'location = "/b"; location = "/a"',
     'setTimeout(() => location = "/b", 500); location = "/a"',
-  ])('reads the literal target of: %s', (script) => {
-    expect(findScriptNavigation([script])).toEqual({ reference: '/a' });
+  ])('reads the literal target of: %s', async (script) => {
+    expect(await findScriptNavigation([script])).toEqual({ reference: '/a' });
   });
 
   it.each([
@@ -32,8 +32,8 @@ describe('findScriptNavigation', () => {
     'location.href = `/${path}`',
     'location.href += "/a"',
     'location.href = target',
-  ])('reports a computed target for: %s', (script) => {
-    expect(findScriptNavigation([script])).toEqual({ reference: null });
+  ])('reports a computed target for: %s', async (script) => {
+    expect(await findScriptNavigation([script])).toEqual({ reference: null });
   });
 
   it.each([
@@ -53,22 +53,30 @@ describe('findScriptNavigation', () => {
     'location.hash = "/a"',
     'location = "/a" }',
     'function repeat() { repeat() } repeat(location)',
-  ])('finds no navigation in: %s', (script) => {
-    expect(findScriptNavigation([script])).toBeNull();
+  ])('finds no navigation in: %s', async (script) => {
+    expect(await findScriptNavigation([script])).toBeNull();
   });
 
-  it('reads a script that follows one with a syntax error', () => {
-    expect(findScriptNavigation(['{', 'location = "/a"'])).toEqual({ reference: '/a' });
+  it.each([
+    [16, { reference: '/a' }],
+    [17, null],
+  ])('gives for a navigation inside %i blocks %j', async (depth, expectedNavigation) => {
+    const script = `${'{'.repeat(depth)}location = "/a"${'}'.repeat(depth)}`;
+    expect(await findScriptNavigation([script])).toEqual(expectedNavigation);
+  });
+
+  it('reads a script that follows one with a syntax error', async () => {
+    expect(await findScriptNavigation(['{', 'location = "/a"'])).toEqual({ reference: '/a' });
   });
 
   it.each(['('.repeat(16_000), '.a'.repeat(8000) + '()'])(
     'survives deeply nested script %#',
-    (nesting) => {
-      expect(findScriptNavigation([`location${nesting}`])).toBeNull();
+    async (nesting) => {
+      expect(await findScriptNavigation([`location${nesting}`])).toBeNull();
     },
   );
 
-  it('reads no target other than the literal from any sequence of tokens', () => {
+  it('reads no target other than the literal from any sequence of tokens', async () => {
     const tokens = [
       'location',
       '="/a"',
@@ -85,9 +93,12 @@ describe('findScriptNavigation', () => {
       'if(f)',
       ' ',
     ];
-    const property = fc.property(fc.string({ unit: fc.constantFrom(...tokens) }), (script) => {
-      expect(findScriptNavigation([script])?.reference ?? '/a').toBe('/a');
-    });
-    fc.assert(property, { seed: 1, numRuns: 1000 });
+    const property = fc.asyncProperty(
+      fc.string({ unit: fc.constantFrom(...tokens) }),
+      async (script) => {
+        expect((await findScriptNavigation([script]))?.reference ?? '/a').toBe('/a');
+      },
+    );
+    await fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 });

@@ -1,4 +1,5 @@
-import type { AnyNode, AssignmentExpression, CallExpression } from 'acorn';
+import type { AnyNode, AssignmentExpression, BlockStatement, CallExpression } from 'acorn';
+import { runInTimeSlice } from '../page/runInTimeSlice';
 import { MAX_REDIRECT_DELAY_MS } from './resolveTarget';
 import {
   canExit,
@@ -14,6 +15,8 @@ export type ScriptNavigation = {
   reference: string | null;
 };
 
+// Excludes the properties that scripts mostly read, such as `location.hostname`.
+const POSSIBLE_NAVIGATION = /location(?!\.(?:hash|host|origin|pathname|protocol|search))/;
 const LOCATION_PROPERTIES = ['location', 'location.href'];
 const LOCATION_METHODS = ['location.assign', 'location.replace'];
 const LOAD_HANDLER_PROPERTIES = ['onload', 'body.onload'];
@@ -21,6 +24,8 @@ const LOAD_EVENT_TYPES = ['load', 'DOMContentLoaded', 'pageshow'];
 const JQUERY_READY_FUNCTIONS = ['$', 'jQuery', '$().ready', 'jQuery().ready'];
 // Orders a callback after the code that registered it.
 const MIN_CALLBACK_DELAY_MS = 1;
+// `canExit` searches a statement again at each level, so deep nesting takes quadratic time.
+const MAX_BLOCK_DEPTH = 16;
 
 /** Returns the child nodes that run whenever `node` runs, so none of a branch, loop or function. */
 function getUnconditionalChildren(node: AnyNode): (AnyNode | null | undefined)[] {
@@ -50,6 +55,7 @@ class NavigationVisitor {
   readonly navigations: (ScriptNavigation & { delayMs: number })[] = [];
   private readonly valuesByName = new Map<string, AnyNode | null | undefined>();
   private readonly visitedFunctions = new Set<AnyNode>();
+  private blockDepth = 0;
 
   visitStatements(statements: AnyNode[], delayMs: number): void {
     // A function can be called before its declaration.
@@ -72,7 +78,7 @@ class NavigationVisitor {
     }
     switch (node.type) {
       case 'BlockStatement':
-        this.visitStatements(node.body, delayMs);
+        this.visitBlock(node, delayMs);
         break;
       case 'VariableDeclarator':
         this.valuesByName.set(getGlobalPath(node.id), node.init);
@@ -86,6 +92,14 @@ class NavigationVisitor {
         break;
       default:
         getUnconditionalChildren(node).forEach((child) => this.visitNode(child, delayMs));
+    }
+  }
+
+  private visitBlock({ body }: BlockStatement, delayMs: number): void {
+    if (this.blockDepth < MAX_BLOCK_DEPTH) {
+      this.blockDepth += 1;
+      this.visitStatements(body, delayMs);
+      this.blockDepth -= 1;
     }
   }
 
@@ -144,17 +158,10 @@ class NavigationVisitor {
   }
 }
 
-/**
- * Finds the navigation that a page's `scripts` start on every load, by reading their syntax trees.
- * Nothing is executed. Returns null if there is none, or if it needs a condition or a user action.
- */
-export function findScriptNavigation(scripts: string[]): ScriptNavigation | null {
-  if (!scripts.some((script) => script.includes('location'))) {
-    return null;
-  }
+function findNavigation(statements: AnyNode[]): ScriptNavigation | null {
   const visitor = new NavigationVisitor();
   try {
-    visitor.visitStatements(scripts.flatMap(parseStatements), 0);
+    visitor.visitStatements(statements, 0);
   } catch {
     // A deeply nested script can overflow the stack.
     return null;
@@ -168,4 +175,19 @@ export function findScriptNavigation(scripts: string[]): ScriptNavigation | null
   return navigation !== undefined && navigation.delayMs <= MAX_REDIRECT_DELAY_MS
     ? { reference: navigation.reference }
     : null;
+}
+
+/**
+ * Finds the navigation that a page's `scripts` start on every load, by reading their syntax trees.
+ * Nothing is executed. Returns null if there is none, or if it needs a condition or a user action.
+ */
+export async function findScriptNavigation(scripts: string[]): Promise<ScriptNavigation | null> {
+  if (!scripts.some((script) => POSSIBLE_NAVIGATION.test(script))) {
+    return null;
+  }
+  const statementLists: AnyNode[][] = [];
+  for (const script of scripts) {
+    statementLists.push(await runInTimeSlice(() => parseStatements(script)));
+  }
+  return runInTimeSlice(() => findNavigation(statementLists.flat()));
 }
