@@ -14,6 +14,7 @@ describe('findOneTimeLinkReason', () => {
     ['generic', `/auth/magic/${TOKEN}`],
     ['generic', `/login/verify?t=${TOKEN}`],
     ['generic', `/?login_token=${TOKEN}`],
+    ['generic', `https://login.app.example/?token=${TOKEN}`],
     ['OAuth callback', `/oauth/callback?code=${TOKEN}&state=xyz`],
     ['Firebase', `/__/auth/action?mode=signIn&oobCode=${TOKEN}`],
     ['Supabase', `/auth/v1/verify?token=${TOKEN}&type=magiclink`],
@@ -82,6 +83,7 @@ describe('findOneTimeLinkReason', () => {
     `/u/login?state=${TOKEN}`,
     `/oauth/authorize?client_id=${TOKEN}&response_type=code&code_challenge=${TOKEN}`,
     `/${TOKEN}/login`,
+    `https://login.app.example/${TOKEN}/oauth2/authorize?id=123456`,
     '/forgot-password',
     '/reset-password/12345678-what-to-do-first',
   ])('ignores %s, which has no secret', (link) => {
@@ -96,6 +98,7 @@ describe('findOneTimeLinkReason', () => {
     '/Magic-Mouse/dp/B012345678',
     '/news/economic-recovery/12345678',
     `/authors/${TOKEN}`,
+    `/team/auth/commit/${TOKEN}`,
     `/how-to-reset-your-password/${TOKEN}`,
     `/order-confirmation?key=${TOKEN}`,
     `https://slack.com.app.example/z-app-123-${TOKEN}`,

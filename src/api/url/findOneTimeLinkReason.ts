@@ -4,6 +4,7 @@ import type { ParsedUrl } from './parseUrl';
 import type { PauseReason } from './pauseReasons';
 
 type OneTimeLinkReason = Exclude<PauseReason, 'local_address'>;
+type Param = Route['params'][number];
 
 /** Matched against a route's names. The first match wins: "/auth/verify?type=recovery" is a reset. */
 const PURPOSE_RULES: { reason: OneTimeLinkReason; pattern: RegExp }[] = [
@@ -47,7 +48,9 @@ const REUSABLE_TOKEN_NAME = /csrf|xsrf|authenticity|request ?verification|page|c
 // These hold a secret only if their value is shaped like one.
 const AMBIGUOUS_PARAM_NAME =
   /^(?:t|k|c|h|id|uid|uuid|guid|sig|(?:reset|verify|verification|confirm|confirmation|activate|activation)(?: id)?)$/;
-const NON_ACCOUNT_TERM = /\b(?:order|checkout|booking) confirmation\b|\bcertificates?\b/;
+// Receipts, certificates, and the commit hashes of a repository named "auth".
+const NON_ACCOUNT_TERM =
+  /\b(?:(?:order|checkout|booking) confirmation|certificates?)\b|\b(?:commits?|blob|tree)$/;
 const ROUTE_WORD =
   /^(?:accept|account|action|activat|auth|callback|change|code|confirm|e?mail|forgot|hash|invit|key|link|log|lost|magic|pass|recover|redirect|regist|reset|sign|subscri|ticket|token|unlock|user|validat|verif)|^(?:address|by|e|in|my|new|newsletter|on|one|oob|opt|otp|pwd?|set|sso|time|up|via|with|wp|your)$/;
 const MIN_ROUTE_WORD_RATIO = 2 / 3;
@@ -70,11 +73,12 @@ function isRouteName(name: string): boolean {
   return words.length === 1 || routeWordCount / words.length >= MIN_ROUTE_WORD_RATIO;
 }
 
-function isSecretParam({ name, value }: Route['params'][number]): boolean {
-  if (AMBIGUOUS_PARAM_NAME.test(name)) {
-    return isTokenShaped(value);
-  }
+function isNamedSecret({ name, value }: Param): boolean {
   return value !== '' && SECRET_PARAM_NAME.test(name) && !REUSABLE_TOKEN_NAME.test(name);
+}
+
+function isSecretParam(param: Param): boolean {
+  return AMBIGUOUS_PARAM_NAME.test(param.name) ? isTokenShaped(param.value) : isNamedSecret(param);
 }
 
 /** Returns the names that can say what the route's secret is for, or none if it has no secret. */
@@ -86,6 +90,19 @@ function getPurposeNames({ segments, params, actionNames }: Route): string[] {
   }
   const tokenIndex = segments.map(({ text }) => isTokenShaped(text)).lastIndexOf(true);
   return segmentNames.slice(0, Math.max(tokenIndex, 0));
+}
+
+/** A subdomain counts only beside a named secret, because sign-in hosts also carry tenant ids. */
+function getSubdomainNames({ hostname }: ParsedUrl, { params }: Route): string[] {
+  return params.some(isNamedSecret) ? hostname.split('.').slice(0, -2) : [];
+}
+
+function matchPurpose(names: string[]): OneTimeLinkReason | null {
+  const purpose = names.filter(isRouteName).join(' ');
+  if (NON_ACCOUNT_TERM.test(purpose)) {
+    return null;
+  }
+  return PURPOSE_RULES.find(({ pattern }) => pattern.test(purpose))?.reason ?? null;
 }
 
 /**
@@ -102,9 +119,6 @@ export function findOneTimeLinkReason(url: ParsedUrl): OneTimeLinkReason | null 
     return serviceRule.reason;
   }
 
-  const purpose = getPurposeNames(parseRoute(url)).filter(isRouteName).join(' ');
-  if (NON_ACCOUNT_TERM.test(purpose)) {
-    return null;
-  }
-  return PURPOSE_RULES.find(({ pattern }) => pattern.test(purpose))?.reason ?? null;
+  const route = parseRoute(url);
+  return matchPurpose(getPurposeNames(route)) ?? matchPurpose(getSubdomainNames(url, route));
 }
