@@ -93,7 +93,7 @@ describe('findChainWarnings', () => {
 
   describe('downloads', () => {
     it('detects a program by its content type', () => {
-      const download = { contentType: 'Application/X-MSDownload; a=b', fileName: null };
+      const download = { contentType: 'application/x-msdownload', fileName: null };
       expect(findCodes(['https://shop.example/get'], { download })).toEqual(['program_download']);
     });
 

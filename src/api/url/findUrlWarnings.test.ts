@@ -53,6 +53,8 @@ describe('findUrlWarnings', () => {
       'paypaI.com',
       'lnstagram.com',
       'dh1.com',
+      'z00m.us',
+      'zoorn.us',
       'face600k.com',
       'annazon.com',
       'amaz0n-deals.com',
@@ -60,6 +62,7 @@ describe('findUrlWarnings', () => {
       'we11s-fargo.com',
       'up5-tracking.com',
       'faceb00k.github.io',
+      'www-paypa1-com.translate.goog',
     ])('detects %s', (hostname) => {
       expect(findCodes(`https://${hostname}`)).toEqual(['swapped_characters']);
     });
@@ -116,6 +119,15 @@ describe('findUrlWarnings', () => {
       expect(findCodes(`https://${userinfo}@shop.example`)).toEqual(['host_in_userinfo']);
     });
 
+    it.each([
+      ['before', `${'%E2%80%8B'.repeat(400)}paypal.com`],
+      ['after', `paypal.com:${'@'.repeat(4000)}`],
+    ])('finds a decoy with padding %s it', (_position, userinfo) => {
+      expect(findUrlWarnings(`https://${userinfo}@shop.example`)).toMatchObject([
+        { decoyHostname: 'paypal.com', domain: 'shop.example' },
+      ]);
+    });
+
     it.each(['user:secret', 'jane.doe', 'jane%40mail.com:secret', 'www.shop.example'])(
       'ignores the userinfo %s',
       (userinfo) => {
@@ -165,6 +177,10 @@ describe('findUrlWarnings', () => {
       'netflix-verify.web.app',
       'github-login.github.io',
       'microsoft-login.weebly.com',
+      'login.paypal.dyndns.org',
+      'royal-mail-redelivery-fee.com',
+      'bank-of-america-sign-in-x7.com',
+      'googledrive-login.com',
     ])('detects %s', (hostname) => {
       expect(findCodes(`https://${hostname}`)).toEqual(['brand_with_keyword']);
     });
@@ -199,12 +215,15 @@ describe('findUrlWarnings', () => {
       ['a generic brand name with a service word', 'visa-service.de'],
       ['a near miss of a short name', 'ebey.com'],
       ['an abbreviation that resembles a short name', 'dhi.com'],
+      ['a code that resembles a short name', 'a01.com'],
+      ['a word that resembles a short name', 'annex.com'],
       ['a numbered server', 'up5.cdn.example'],
       ['a number that spells a brand in digits', '900913.example'],
       ['a region label', 'zoom.us-east.example'],
       ['a forum about a brand', 'apple.stackexchange.com'],
       ['a near miss beside a sign-in label', 'login.vcloud.shop.example'],
       ['a library proxy', 'scholar.google.com.proxy.college.edu'],
+      ["a translation of a brand's site", 'www-paypal-com.translate.goog'],
       ['a German name', 'bücher.de'],
       ['a Russian name', 'пример.рф'],
       ['a Japanese name', '例え.jp'],

@@ -1,4 +1,4 @@
-import type { ParsedDomain } from '../parseDomain';
+import { parseDomain, type ParsedDomain } from '../parseDomain';
 import { MAX_HOSTNAME_LENGTH } from '../splitUrl';
 import { BRAND_DOMAINS } from './brands';
 import { findEmbeddedBrandDomain } from './findEmbeddedBrandDomain';
@@ -8,12 +8,23 @@ import type { UrlWarning } from './urlWarning';
 
 // Their registrants are vetted, and library proxies there put other sites' hosts in a subdomain.
 const RESTRICTED_SUFFIX = /^(?:edu|gov|mil|bank|(?:edu|gov|gob|gouv|go|ac|bank)\.[a-z]{2})$/;
+const TRANSLATION_PROXY_SUFFIX = '.translate.goog';
+
+/** Google Translate serves "my-shop.example" as "my--shop-example.translate.goog". */
+function decodeTranslatedHostname(hostname: string): string {
+  return hostname
+    .slice(0, -TRANSLATION_PROXY_SUFFIX.length)
+    .replace(/--?/g, (hyphens) => (hyphens === '-' ? '.' : '-'));
+}
 
 /** Returns the strongest sign that a host imitates a brand. Weaker signs would only repeat it. */
 export function findBrandWarning(parsedDomain: ParsedDomain): UrlWarning | null {
-  const { hostname, domain, publicSuffix: suffix } = parsedDomain;
+  const { hostname, domain, publicSuffix: suffix, isPrivate } = parsedDomain;
   if (!hostname || !domain || !suffix || hostname.length > MAX_HOSTNAME_LENGTH) {
     return null;
+  }
+  if (hostname.endsWith(TRANSLATION_PROXY_SUFFIX)) {
+    return findBrandWarning(parseDomain(decodeTranslatedHostname(hostname)));
   }
   if (BRAND_DOMAINS.has(domain) || RESTRICTED_SUFFIX.test(suffix)) {
     return null;
@@ -22,6 +33,10 @@ export function findBrandWarning(parsedDomain: ParsedDomain): UrlWarning | null 
   if (brandDomain !== null) {
     return { code: 'brand_as_subdomain', severity: 'danger', brandDomain, domain };
   }
-  const labels = hostname.slice(0, -suffix.length - 1).split('.');
-  return findMentionWarning({ hostname, domain, suffix, labels: labels.map(parseLabel) });
+  const labels = hostname
+    .slice(0, -suffix.length - 1)
+    .split('.')
+    .map(parseLabel);
+  const isPrivateSuffix = isPrivate === true;
+  return findMentionWarning({ hostname, domain, suffix, isPrivateSuffix, labels });
 }

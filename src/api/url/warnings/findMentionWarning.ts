@@ -13,6 +13,8 @@ type Host = {
   hostname: string;
   domain: string;
   suffix: string;
+  /** Whether `suffix` belongs to a hosting or dynamic DNS service and not to a registry. */
+  isPrivateSuffix: boolean;
   /** The labels before `suffix`. The last one is the registered label. */
   labels: ParsedLabel[];
 };
@@ -103,14 +105,14 @@ const MENTION_RULES = [
 ];
 
 /** Omits the brand whose exact name is registered under an ordinary suffix, as in "amazon.nl". */
-function getForeignMentions(host: Host): Mention[] {
+function getThirdPartyMentions(host: Host): Mention[] {
   const mentions = host.labels.flatMap((label) =>
     label.mentions.map((mention) => ({ ...mention, label })),
   );
   const owner = mentions.find(
     (mention) => isRegisteredLabel(mention, host) && isExactLabel(mention),
   );
-  if (owner === undefined || THROWAWAY_SUFFIXES.has(host.suffix)) {
+  if (owner === undefined || host.isPrivateSuffix || THROWAWAY_SUFFIXES.has(host.suffix)) {
     return mentions;
   }
   return mentions.filter(
@@ -120,7 +122,14 @@ function getForeignMentions(host: Host): Mention[] {
 
 /** Judges each brand name in the labels of `host` by its spelling and by what surrounds it. */
 export function findMentionWarning(host: Host): UrlWarning | null {
-  const mentions = getForeignMentions(host);
-  const warnings = MENTION_RULES.flatMap((rule) => mentions.map((mention) => rule(mention, host)));
-  return warnings.find((warning) => warning !== null) ?? null;
+  const mentions = getThirdPartyMentions(host);
+  for (const findWarning of MENTION_RULES) {
+    for (const mention of mentions) {
+      const warning = findWarning(mention, host);
+      if (warning !== null) {
+        return warning;
+      }
+    }
+  }
+  return null;
 }

@@ -1,8 +1,13 @@
+import { sanitizeText } from '../../text/sanitizeText';
 import { decodePercentEncoding } from '../decodePercentEncoding';
 import type { ParsedUrl } from '../parseUrl';
 import type { UrlWarning } from './urlWarning';
 
-export type DownloadHeaders = { contentType: string | null; fileName: string | null };
+export type DownloadHeaders = {
+  /** A lower-case media type without parameters. */
+  contentType: string | null;
+  fileName: string | null;
+};
 
 // Windows ignores trailing dots and spaces in a file name.
 const PROGRAM_EXTENSION =
@@ -25,28 +30,19 @@ const PROGRAM_CONTENT_TYPES = new Set([
   'application/x-msi',
   'application/x-rpm',
 ]);
-// U+202E displays "photo\u202Egpj.exe" as "photoexe.jpg".
-const CONTROL_OR_FORMAT_CHARACTER = /[\p{Cc}\p{Cf}]/gu;
 
 function getFileName({ pathname }: ParsedUrl): string {
   return decodePercentEncoding(pathname.slice(pathname.lastIndexOf('/') + 1));
 }
 
-function isProgramContentType(contentType: string): boolean {
-  const [mediaType = ''] = contentType.split(';', 1);
-  return PROGRAM_CONTENT_TYPES.has(mediaType.trim().toLowerCase());
-}
-
 /** Judges by the response's `download` headers where they are known, or else by the path of `url`. */
 export function findProgramWarning(url: ParsedUrl, download?: DownloadHeaders): UrlWarning | null {
-  const fileName = (download?.fileName ?? getFileName(url)).replace(
-    CONTROL_OR_FORMAT_CHARACTER,
-    '',
-  );
+  // U+202E displays "photo\u202Egpj.exe" as "photoexe.jpg".
+  const fileName = sanitizeText(download?.fileName ?? getFileName(url));
   if (PROGRAM_EXTENSION.test(fileName)) {
     return { code: 'program_download', severity: 'caution', fileName };
   }
-  return isProgramContentType(download?.contentType ?? '')
+  return PROGRAM_CONTENT_TYPES.has(download?.contentType ?? '')
     ? { code: 'program_download', severity: 'caution', fileName: null }
     : null;
 }

@@ -1,7 +1,6 @@
 import { decodePercentEncoding } from '../decodePercentEncoding';
 import { parseDomain } from '../parseDomain';
 import type { ParsedUrl } from '../parseUrl';
-import { MAX_HOSTNAME_LENGTH } from '../splitUrl';
 import type { UrlWarning } from './urlWarning';
 
 // The range keeps the alphabets that resemble Latin, and excludes slash lookalikes such as U+2215.
@@ -23,7 +22,6 @@ export function findUserinfoWarning(url: ParsedUrl, domain: string): UrlWarning 
   // The domain of an e-mail address that serves as the user name is no decoy.
   const username = url.username.replace(EMAIL_ADDRESS, '$1');
   const decoyHostname = decodePercentEncoding(`${username}:${url.password}`)
-    .slice(0, MAX_HOSTNAME_LENGTH)
     .toLowerCase()
     .split(NON_HOSTNAME_CHARACTERS)
     .find(isHostname);

@@ -51,6 +51,13 @@ function getAlternativeReading(spelling: string): string {
   return spelling.replaceAll('6', 'b').replaceAll('nn', 'm').replaceAll('uu', 'w');
 }
 
+/** "dhi" and "a01" resemble a short brand name by chance. "zoorn" and "z00m" do so on purpose. */
+function isAbbreviationOrCode(spelling: string): boolean {
+  const isAbbreviation = spelling.length < MIN_DISTINCTIVE_NAME_LENGTH && /^[a-z]+$/.test(spelling);
+  const digitCount = spelling.replace(/\D/g, '').length;
+  return isAbbreviation || digitCount > spelling.length / 2;
+}
+
 function findLookalike(spelling: string): BrandName | undefined {
   const entry =
     NAMES_BY_SKELETON.get(getSkeleton(spelling)) ??
@@ -58,14 +65,17 @@ function findLookalike(spelling: string): BrandName | undefined {
   if (entry === undefined || entry.name.length >= MIN_DISTINCTIVE_NAME_LENGTH) {
     return entry;
   }
-  // Abbreviations such as "dhi" and codes such as "a01" resemble a short name by chance.
-  return /^[a-z]+$|\d\D*\d/.test(spelling) ? undefined : entry;
+  return isAbbreviationOrCode(spelling) ? undefined : entry;
 }
 
 function findTypo(spelling: string): BrandName | undefined {
   return getTypoKeys(spelling)
     .flatMap((key) => NAMES_BY_TYPO_KEY.get(key) ?? [])
     .find(({ compactName }) => isOneEditApart(spelling, compactName));
+}
+
+export function isBrandName(spelling: string): boolean {
+  return NAMES_BY_SPELLING.has(spelling);
 }
 
 /** Finds the brand name that `spelling` (lower-case Unicode, no hyphens) equals or resembles. */

@@ -1,5 +1,5 @@
 import { toUnicode } from 'tr46';
-import { matchBrandName, type BrandNameMatch } from './matchBrandName';
+import { isBrandName, matchBrandName, type BrandNameMatch } from './matchBrandName';
 import { CREDENTIAL_KEYWORDS, NEUTRAL_AFFIXES, SERVICE_KEYWORDS } from './vocabulary';
 
 /** A brand name in a label. `spelling` is the text that matched it. */
@@ -48,6 +48,14 @@ function getSegmentations(token: string): Segmentation[] {
   );
 }
 
+/** Finds the brand names and keywords that span two or three `tokens`, as "wells-fargo" does. */
+function findHyphenatedWords(tokens: string[]): string[] {
+  return tokens
+    .slice(1)
+    .flatMap((_token, index) => [2, 3].map((count) => tokens.slice(index, index + count).join('')))
+    .filter((word) => isBrandName(word) || CREDENTIAL_KEYWORDS.has(word));
+}
+
 /**
  * Finds the brand names and keywords in one punycode label of a host. A name counts only between
  * separators and known affixes: "securepaypal" mentions a brand and "pineapple" does not.
@@ -55,8 +63,9 @@ function getSegmentations(token: string): Segmentation[] {
 export function parseLabel(label: string): ParsedLabel {
   const text = label.startsWith('xn--') ? toUnicode(label).domain : label;
   const tokens = text.split(/[-_]/);
-  // The joined form finds names and keywords that a hyphen divides: "wells-fargo-sign-in".
-  const segmentations = [...new Set([tokens.join(''), ...tokens])].flatMap(getSegmentations);
+  // The joined form also finds a misspelled name that a hyphen divides: "we11s-fargo".
+  const words = new Set([tokens.join(''), ...tokens, ...findHyphenatedWords(tokens)]);
+  const segmentations = [...words].flatMap(getSegmentations);
 
   const parsedLabel: ParsedLabel = { text, mentions: [], affixes: [] };
   for (const { stem, affixes } of segmentations) {

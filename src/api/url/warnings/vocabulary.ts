@@ -15,13 +15,14 @@ export const SERVICE_KEYWORDS = parseWordList(`
   alerts notice update billing invoice payment payments refund renew renewal wallet claim reward
   rewards prize gift giveaway airdrop nitro appeal resolution track tracking delivery redelivery
   parcel package shipment customs sicherheit paket colis suivi livraison seguridad soporte
-  access notification notifications activate activation manage protect protection sso
+  access notification notifications activate activation manage protect protection sso identity
+  reactivate dispute copyright findmy
 `);
 
 /** Words that are joined to a brand name and a keyword, and are no warning sign by themselves. */
 export const NEUTRAL_AFFIXES = parseWordList(`
   my your get web app online mobile mail bank banking user center centre team portal page info now
-  check us uk
+  check us uk pay card prime drive docs teams live pro
 `);
 
 /** Brand names that many unrelated sites use in their ordinary meaning, as in "visa-service". */
@@ -29,9 +30,9 @@ export const GENERIC_BRAND_NAMES = parseWordList(`
   allegro att booking citi fidelity ing kraken ledger office outlook steam visa wise zoom
 `);
 
-/** English words and personal names that happen to be one typo away from a brand name. */
+/** English words and personal names that happen to be a typo or a lookalike of a brand name. */
 export const ORDINARY_WORDS = parseWordList(`
-  adore allegra ample apples applied apply aver barclay belle booing bookings booming booting
+  adore allegra ample annex apples applied apply aver barclay belle booing bookings booming booting
   brooking case cease chafe chaise chased chaser chasm chaste chose cloud cooking dapple discard
   edger email finance gail gonzo grail hinted hooking horton interest inuit ledge ledges leger
   lloyd lodger looking mail minted mobile mono morton nader nave navel naves never officer offices
