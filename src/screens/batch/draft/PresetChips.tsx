@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { sanitizeText } from '../../../api/text/sanitizeText';
+import { formatTags } from '../../../api/messages/editorMessages';
 import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { SecondaryText } from '../../../components/SecondaryText';
@@ -44,9 +44,7 @@ export function PresetChips() {
         onSelect={(value) => batch.getState().changeDraft({ presetId: value || null })}
       />
       {selectedPreset && (
-        <SecondaryText variant="bodySmall">
-          {sanitizeText(selectedPreset.tags.map(({ key, value }) => `${key}=${value}`).join(', '))}
-        </SecondaryText>
+        <SecondaryText variant="bodySmall">{formatTags(selectedPreset.tags)}</SecondaryText>
       )}
     </View>
   );
