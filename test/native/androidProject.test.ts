@@ -131,6 +131,15 @@ describe('network and storage', () => {
   });
 });
 
+describe('layout direction', () => {
+  it('stays left to right in a right-to-left locale, whatever a library declares', () => {
+    expect(application.attributes).toMatchObject({
+      'android:supportsRtl': 'false',
+      'tools:replace': 'android:supportsRtl',
+    });
+  });
+});
+
 describe('intent filters', () => {
   it('opens deep links of the scheme in app.json', () => {
     expect(findIntentFilters('VIEW')).toMatchObject([

@@ -17,6 +17,7 @@
   <uses-feature android:name="android.hardware.camera" android:required="false" />
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+  <!-- The app is in English, and a mirrored layout would reverse the parts of a one-line URL. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -24,9 +25,10 @@
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="true">
+    android:usesCleartextTraffic="true"
+    tools:replace="android:supportsRtl">
 
     <activity
       android:name=".MainActivity"
