@@ -184,6 +184,23 @@ describe('the share extension', () => {
     expect(listFileNames(sourcesPhase)).toContain(`${className}.swift`);
   });
 
+  it.each([
+    ['ShareProtocol.swift', 'struct SharePayload'],
+    ['Constants.swift', 'let SHARE_INTO_DEFAULTS_KEY'],
+  ])("compiles expo-sharing's %s, which declares %s", (fileName, declaration) => {
+    const sourcesPhase = findBuildPhase('LinkloupeShare', 'PBXSourcesBuildPhase');
+
+    expect(listFileNames(sourcesPhase)).toContain(fileName);
+    expect(readText(`node_modules/expo-sharing/ios/shared/${fileName}`)).toContain(declaration);
+  });
+
+  it('has each Info.plist key that its source reads', () => {
+    const source = readText('ios/LinkloupeShare/ShareIntoViewController.swift');
+    const keys = source.match(/(?<=getInfoString\(forKey: ")\w+/g);
+
+    expect(Object.keys(info)).toEqual(expect.arrayContaining(keys));
+  });
+
   it('is a dependency of the app', () => {
     const dependencies = findTarget('Linkloupe').dependencies.map(getObject);
 
