@@ -1,6 +1,7 @@
 import { MAX_URL_LENGTH } from './normalizeUrl';
 import { MAX_TEXT_LENGTH } from './parseLinkInput';
 import { MAX_LINK_COUNT, parseLinkList } from './parseLinkList';
+import * as urlParser from './parseUrl';
 
 const FIRST = 'https://b.example/spring?utm_source=news';
 const SECOND = 'https://a.example/item?id=5';
@@ -19,6 +20,8 @@ const LINKS_WITH_DELIMITERS = [
 function createColumn(linkCount) {
   return Array.from({ length: linkCount }, (_, index) => `a.example/${index}`).join('\n');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('parseLinkList', () => {
   describe.each(['\t', ',', ';', ', '])('with the delimiter %j', (delimiter) => {
@@ -141,6 +144,26 @@ describe('parseLinkList', () => {
   it('does not count duplicates against the link limit', () => {
     const column = createColumn(MAX_LINK_COUNT);
     expect(parseLinkList(`${column}\n${column}`).urls).toHaveLength(MAX_LINK_COUNT);
+  });
+
+  it('does not count other spellings of a link against the link limit', () => {
+    const column = createColumn(MAX_LINK_COUNT);
+    const text = [column, column.toUpperCase(), column.replace(/^/gm, 'https://')].join('\n');
+    expect(parseLinkList(text).urls).toHaveLength(MAX_LINK_COUNT);
+  });
+
+  it('parses a repeated link once', () => {
+    const parseSpy = jest.spyOn(urlParser, 'parseHttpUrl');
+    parseLinkList('bücher.example\n'.repeat(3));
+    expect(parseSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('rejects a list far over the link limit without parsing its links', () => {
+    const parseSpy = jest.spyOn(urlParser, 'parseHttpUrl');
+    const linkCount = 5 * MAX_LINK_COUNT;
+    const list = parseLinkList(createColumn(linkCount).replaceAll('a.example', 'bücher.example'));
+    expect(list).toEqual({ status: 'invalid', errorCode: 'too_many_links', linkCount });
+    expect(parseSpy).not.toHaveBeenCalled();
   });
 
   it('rejects a list over the link limit with its link count', () => {

@@ -1,5 +1,5 @@
 import { detectTableLayout } from './extraction/detectTableLayout';
-import { findLinks } from './extraction/findLinks';
+import { canContainLink, findLinks } from './extraction/findLinks';
 import { getUrlKey } from './extraction/normalizeLinks';
 import { rateSpacedLink } from './extraction/rateSpacedLink';
 import { splitCells } from './extraction/splitCells';
@@ -7,6 +7,9 @@ import { MAX_URL_LENGTH, normalizeUrl, trimInvisible } from './normalizeUrl';
 import { MAX_TEXT_LENGTH } from './parseLinkInput';
 
 export const MAX_LINK_COUNT = 1000;
+// Normalizing the 70,000 links that fit in a paste takes many seconds. The margin is for invalid
+// links and for several spellings of one URL, which do not count against `MAX_LINK_COUNT`.
+const MAX_UNNORMALIZED_LINK_COUNT = 4 * MAX_LINK_COUNT;
 
 /** Line numbers start at 1. */
 export type DuplicateLink = { lineNumber: number; url: string };
@@ -44,20 +47,19 @@ function parseRows(text: string): Row[] {
   return lines.map(({ lineNumber, text }) => ({
     lineNumber,
     text,
-    links: splitCells(text, layout).flatMap(findLinksInCell),
+    links: canContainLink(text) ? splitCells(text, layout).flatMap(findLinksInCell) : [],
   }));
 }
 
-function collectUrls(rows: Row[]): {
-  urls: string[];
-  duplicates: DuplicateLink[];
-  skippedLines: SkippedLine[];
-} {
+function collectUrls(
+  rows: Row[],
+  urlsByLink: Map<string, string | null>,
+): { urls: string[]; duplicates: DuplicateLink[]; skippedLines: SkippedLine[] } {
   const urlsByKey = new Map<string, string>();
   const duplicates: DuplicateLink[] = [];
   const skippedLines: SkippedLine[] = [];
   for (const { lineNumber, text, links } of rows) {
-    const rowUrls = links.map(normalizeUrl).filter((url) => url !== null);
+    const rowUrls = links.flatMap((link) => urlsByLink.get(link) ?? []);
     for (const url of rowUrls) {
       const key = getUrlKey(url);
       if (urlsByKey.has(key)) {
@@ -81,7 +83,14 @@ export function parseLinkList(text: string): LinkList {
     return { status: 'invalid', errorCode: 'text_too_long' };
   }
 
-  const { urls, duplicates, skippedLines } = collectUrls(parseRows(text));
+  const rows = parseRows(text);
+  const distinctLinks = [...new Set(rows.flatMap((row) => row.links))];
+  if (distinctLinks.length > MAX_UNNORMALIZED_LINK_COUNT) {
+    return { status: 'invalid', errorCode: 'too_many_links', linkCount: distinctLinks.length };
+  }
+
+  const urlsByLink = new Map(distinctLinks.map((link) => [link, normalizeUrl(link)]));
+  const { urls, duplicates, skippedLines } = collectUrls(rows, urlsByLink);
   if (urls.length === 0) {
     const hasTooLongUrl = skippedLines.some(({ reason }) => reason === 'url_too_long');
     return { status: 'invalid', errorCode: hasTooLongUrl ? 'url_too_long' : 'no_link' };

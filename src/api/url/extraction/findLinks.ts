@@ -110,9 +110,14 @@ function isSingleLink(text: string): boolean {
   return AUTHORITY_TERMINATOR.test(path) && !isList && !isCjkSentence;
 }
 
+/** False only if no part of `text` is a link. */
+export function canContainLink(text: string): boolean {
+  return HOST_OR_SCHEME_PUNCTUATION.test(text);
+}
+
 /** Returns the links in `input` as they are written, neither validated nor limited in length. */
 export function findLinks(input: string): string[] {
-  if (!HOST_OR_SCHEME_PUNCTUATION.test(input)) {
+  if (!canContainLink(input)) {
     return [];
   }
   const text = trimInvisible(input).replace(ZERO_WIDTH_CHARACTERS, '');
