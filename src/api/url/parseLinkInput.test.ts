@@ -1,5 +1,5 @@
 import { MAX_URL_LENGTH } from './normalizeUrl';
-import { MAX_TEXT_LENGTH, parseLinkInput } from './parseLinkInput';
+import { MAX_TEXT_LENGTH, MAX_UNNORMALIZED_LINK_COUNT, parseLinkInput } from './parseLinkInput';
 
 const LONGEST_URL = 'https://example.com/'.padEnd(MAX_URL_LENGTH, 'a');
 
@@ -108,6 +108,14 @@ describe('parseLinkInput', () => {
     expect(parseLinkInput(' a.io'.padStart(MAX_TEXT_LENGTH, 'word ')).urls).toEqual([
       'https://a.io',
     ]);
+  });
+
+  it('rejects text with too many links to normalize', () => {
+    const links = Array.from(
+      { length: MAX_UNNORMALIZED_LINK_COUNT + 1 },
+      (_, index) => `a.io/${index}`,
+    );
+    expect(parseLinkInput(links.join(' ')).errorCode).toBe('too_many_links');
   });
 
   it('rejects text over the maximum length', () => {

@@ -6,8 +6,14 @@ import { trimInvisible } from './normalizeUrl';
 
 /** The limit that users know as 1 MB, in UTF-16 code units. */
 export const MAX_TEXT_LENGTH = 1024 * 1024;
+/**
+ * Normalizing the 70,000 links that fit in a paste takes many seconds. The margin over a list's
+ * limit of 1,000 is for invalid links and for several spellings of one URL.
+ */
+export const MAX_UNNORMALIZED_LINK_COUNT = 4000;
 
-export type LinkInputErrorCode = 'invalid_url' | 'url_too_long' | 'text_too_long';
+export type LinkInputErrorCode =
+  'invalid_url' | 'url_too_long' | 'text_too_long' | 'too_many_links';
 
 export type LinkInput =
   | {
@@ -63,6 +69,10 @@ export function parseLinkInput(text: string): LinkInput {
   }
 
   const { links, isAmbiguous } = findInterpretations(trimInvisible(text));
+  if (new Set(links).size > MAX_UNNORMALIZED_LINK_COUNT) {
+    return { status: 'invalid', errorCode: 'too_many_links' };
+  }
+
   const { urls, hasTooLongUrl } = normalizeLinks(links);
   const [firstUrl, ...otherUrls] = urls;
   if (firstUrl === undefined) {

@@ -4,12 +4,9 @@ import { getUrlKey } from './extraction/normalizeLinks';
 import { rateSpacedLink } from './extraction/rateSpacedLink';
 import { splitCells } from './extraction/splitCells';
 import { MAX_URL_LENGTH, normalizeUrl, trimInvisible } from './normalizeUrl';
-import { MAX_TEXT_LENGTH } from './parseLinkInput';
+import { MAX_TEXT_LENGTH, MAX_UNNORMALIZED_LINK_COUNT } from './parseLinkInput';
 
 export const MAX_LINK_COUNT = 1000;
-// Normalizing the 70,000 links that fit in a paste takes many seconds. The margin is for invalid
-// links and for several spellings of one URL, which do not count against `MAX_LINK_COUNT`.
-const MAX_UNNORMALIZED_LINK_COUNT = 4 * MAX_LINK_COUNT;
 
 /** Line numbers start at 1. */
 export type DuplicateLink = { lineNumber: number; url: string };
