@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { sanitizeUrl } from '../api/text/sanitizeText';
+import { truncateWithEllipsis } from '../api/text/truncateText';
 import { splitAtDomain } from '../api/url/splitAtDomain';
 import { MONOSPACE_FONT, useAppTheme } from '../theme';
 
@@ -16,10 +17,6 @@ type Props = {
 const EXCERPT_PREFIX_LENGTH = 48;
 const EXCERPT_REMAINDER_LENGTH = 80;
 
-function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text;
-}
-
 /** Draws a URL left to right, with its registrable domain in bold and never truncated. */
 export const UrlText = memo(function UrlText({ url, variant = 'full' }: Props) {
   const { colors } = useAppTheme();
@@ -29,8 +26,10 @@ export const UrlText = memo(function UrlText({ url, variant = 'full' }: Props) {
   const isSchemeHidden = variant === 'line' && scheme === 'https://';
   const prefix = (isSchemeHidden ? '' : scheme) + userinfo + subdomains;
   const isFull = variant === 'full';
-  const shownPrefix = isFull ? prefix : truncateText(prefix, EXCERPT_PREFIX_LENGTH);
-  const shownRemainder = isFull ? remainder : truncateText(remainder, EXCERPT_REMAINDER_LENGTH);
+  const shownPrefix = isFull ? prefix : truncateWithEllipsis(prefix, EXCERPT_PREFIX_LENGTH);
+  const shownRemainder = isFull
+    ? remainder
+    : truncateWithEllipsis(remainder, EXCERPT_REMAINDER_LENGTH);
 
   if (variant === 'line') {
     return (

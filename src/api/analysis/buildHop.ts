@@ -4,7 +4,7 @@ import type { HttpHeaders } from '../services';
 import type { Hop } from './analysisResult';
 import { getStoredByteLength } from './getStoredByteLength';
 import type { HopResponse } from './hopResponse';
-import { truncateWithEllipsis } from './truncateText';
+import { truncateWithEllipsis } from '../text/truncateText';
 
 // Android cannot read back a record over 2 MB, and a record holds up to 21 hops.
 const MAX_HEADER_COUNT = 64;

@@ -1,4 +1,4 @@
-import { runInTimeSlice } from '../analysis/page/runInTimeSlice';
+import { runInTimeSlice } from '../runInTimeSlice';
 import { throwIfCancelled } from '../http/runWithDeadline';
 import type { Analysis } from '../storage/analysisSchema';
 import { formatAnalysesCsv, formatCsvRow } from './formatAnalysesCsv';

@@ -1,5 +1,5 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
-import { truncateWithEllipsis } from '../analysis/truncateText';
+import { truncateWithEllipsis } from '../text/truncateText';
 import { summarizeLink, type LinkSummary } from '../batch/linkSummary';
 import { RISK_LEVEL_LABELS } from '../messages/assessmentMessages';
 import { OUTCOME_LABELS } from '../messages/outcomeMessages';

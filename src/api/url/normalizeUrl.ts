@@ -11,10 +11,6 @@ const DOTTED_HOSTNAME = /^[\w-]+(?:\.[\w-]+)+\.?$/;
 const IPV4_HOSTNAME = /^[\d.]+$/;
 const DOTTED_QUAD_PREFIX = /^\d+\.\d+\.\d+\.\d+/;
 const EMAIL_ADDRESS = /^[^/?#@]+@[^/?#]+$/;
-// A lowercase domain name, then only characters that the URL parser leaves unchanged.
-const CANONICAL_URL =
-  /^https?:\/\/(?:[a-z\d-]+\.)+[a-z]+(?:\/[\w!$-/:;=@~]*(?:[?#][\w!#-&(-/:;=?@[\]{|}~]*)?)?$/;
-const DOT_SEGMENT = /\/(?:\.|%2e)/i;
 
 /** Like `String.prototype.trim`, and also removes invisible formatting characters. */
 export function trimInvisible(text: string): string {
@@ -52,11 +48,6 @@ export function normalizeUrl(input: string): string | null {
 
   const hasScheme = SCHEME_PREFIX.test(text);
   const absoluteUrl = hasScheme ? text : `https://${text}`;
-  // Most links are already normalized, and parsing would dominate the time to read a long list.
-  if (CANONICAL_URL.test(absoluteUrl) && !DOT_SEGMENT.test(absoluteUrl)) {
-    return absoluteUrl;
-  }
-
   const url = parseHttpUrl(absoluteUrl);
   if (url === null || !hasValidHost(url) || (!hasScheme && isNumberOrEmailAddress(text, url))) {
     return null;

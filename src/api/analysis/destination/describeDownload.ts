@@ -4,7 +4,7 @@ import type { HttpHeaders } from '../../services';
 import { decodePercentEncoding } from '../../url/decodePercentEncoding';
 import type { ParsedUrl } from '../../url/parseUrl';
 import type { Download } from '../analysisResult';
-import { truncateWithEllipsis } from '../truncateText';
+import { truncateWithEllipsis } from '../../text/truncateText';
 
 const MAX_FIELD_LENGTH = 255;
 const FILE_EXTENSION = /\.[a-z\d-]{1,16}$/i;

@@ -1,6 +1,6 @@
 import { removeControlCharacters } from '../../text/sanitizeText';
 import type { AnalysisResult, PageAttribution } from '../analysisResult';
-import { truncateText } from '../truncateText';
+import { truncateText } from '../../text/truncateText';
 import { parseLinkedData } from './parseLinkedData';
 import { resolveHref } from './resolveHref';
 

@@ -8,7 +8,7 @@ import { decodeAttribute, decodeText } from './decodeHtml';
 import { MetadataCollector, type PageMetadata } from './MetadataCollector';
 import { hasMetadataMarker, hasTitleMarker } from './metadataMarkers';
 import { resolveHref } from './resolveHref';
-import { runInTimeSlice } from './runInTimeSlice';
+import { runInTimeSlice } from '../../runInTimeSlice';
 
 export type Page = {
   url: string;

@@ -6,7 +6,7 @@ import type { HttpResponse } from '../../services';
 import { BodyReader } from './BodyReader';
 import { LazyHtmlParser } from './LazyHtmlParser';
 import { PageCollector, type Page } from './PageCollector';
-import { runInTimeSlice } from './runInTimeSlice';
+import { runInTimeSlice } from '../../runInTimeSlice';
 
 const HTML_MEDIA_TYPES = ['text/html', 'application/xhtml+xml'];
 const BOM_BYTE_LENGTH = 3;

@@ -1,5 +1,5 @@
 import type { AnyNode, AssignmentExpression, BlockStatement, CallExpression } from 'acorn';
-import { runInTimeSlice } from '../page/runInTimeSlice';
+import { runInTimeSlice } from '../../runInTimeSlice';
 import { MAX_REDIRECT_DELAY_MS } from './resolveTarget';
 import {
   canExit,

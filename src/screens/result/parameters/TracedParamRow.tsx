@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { truncateWithEllipsis } from '../../../api/analysis/truncateText';
+import { truncateWithEllipsis } from '../../../api/text/truncateText';
 import { sanitizeText } from '../../../api/text/sanitizeText';
 import { describeParam } from '../../../api/url/describeParam';
 import { getHostname } from '../../../api/url/splitUrl';
