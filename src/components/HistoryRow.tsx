@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { getRiskLevel } from '../api/security/assessment';
@@ -33,7 +33,7 @@ function getTitle({ title, chain }: HistoryEntry): string {
   return sanitizeText(title ?? chain.urls.map(getHostname).filter(Boolean).at(-1) ?? '');
 }
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
   entry,
   onOpen,
   onCopy,
@@ -76,7 +76,7 @@ export function HistoryRow({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

@@ -5,10 +5,20 @@ import {
   REDIRECT_KINDS,
 } from '../analysis/analysisResult';
 import { DEVICE_PROFILES } from '../analysis/deviceProfiles';
+import type { HttpHeaders } from '../services';
 import { PAUSE_REASONS } from '../url/pauseReasons';
 import { securityCheckSchema } from './securityCheckSchema';
 
 const nullableString = z.nullable(z.string());
+
+function isHeader(header: unknown): boolean {
+  return Array.isArray(header) && typeof header[0] === 'string' && typeof header[1] === 'string';
+}
+
+// Headers are most of a record, and a tuple schema for each one would double its parsing time.
+const headersSchema = z.custom<HttpHeaders>(
+  (value) => Array.isArray(value) && value.every(isHeader),
+);
 
 const hopSchema = z.object({
   index: z.number(),
@@ -18,7 +28,7 @@ const hopSchema = z.object({
   statusText: z.string(),
   locationHeader: nullableString,
   durationMs: z.number(),
-  headers: z.array(z.tuple([z.string(), z.string()])),
+  headers: headersSchema,
   redirectKind: z.nullable(z.enum(REDIRECT_KINDS)),
 });
 

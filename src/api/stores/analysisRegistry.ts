@@ -30,7 +30,10 @@ export function createAnalysisRegistry(dependencies: AnalysisStoreDependencies) 
   }
 
   /** Registers a pending analysis, with no request and no write, and returns its id. */
-  function createAnalysis(normalizedUrl: string, inputUrl = normalizedUrl): string {
+  function createAnalysis(
+    normalizedUrl: string,
+    { inputUrl = normalizedUrl, deviceProfile = defaultDeviceProfile } = {},
+  ): string {
     // Distinct times keep analyses that are created in the same millisecond in order.
     lastCreationTime = Math.max(Date.now(), lastCreationTime + 1);
     const analysis = createPendingAnalysis({
@@ -38,7 +41,7 @@ export function createAnalysisRegistry(dependencies: AnalysisStoreDependencies) 
       inputUrl,
       normalizedUrl,
       createdAt: new Date(lastCreationTime).toISOString(),
-      deviceProfile: defaultDeviceProfile,
+      deviceProfile,
     });
     registerAnalysis(analysis, false);
     return analysis.id;
@@ -46,7 +49,7 @@ export function createAnalysisRegistry(dependencies: AnalysisStoreDependencies) 
 
   /** Creates an analysis, starts its run and returns its id. */
   function startAnalysis(normalizedUrl: string, inputUrl = normalizedUrl): string {
-    const analysisId = createAnalysis(normalizedUrl, inputUrl);
+    const analysisId = createAnalysis(normalizedUrl, { inputUrl });
     void getStore(analysisId).getState().runAnalysis();
     return analysisId;
   }

@@ -92,7 +92,7 @@ export function createBatchStore({ services, analyses }: Dependencies) {
     }
 
     function createLink(url: string, index: number): BatchLink {
-      const analysisId = analyses.createAnalysis(url);
+      const analysisId = analyses.createAnalysis(url, { deviceProfile: get().draft.deviceProfile });
       const link = { index, analysisId, store: analyses.getStore(analysisId) };
       categoriesByLink.set(link, categorizeLink(link.store.getState().analysis));
       link.store.subscribe((state, previousState) => {

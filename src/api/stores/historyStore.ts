@@ -5,7 +5,10 @@ import { createAnalysisRepository, getAnalysisKey } from '../storage/analysisRep
 import type { Analysis } from '../storage/analysisSchema';
 import { createHistoryEntry, upsertEntry, type HistoryEntry } from '../storage/historyEntry';
 
+/** How many more entries a list asks for when it is scrolled to its end. */
 export const HISTORY_PAGE_SIZE = 50;
+// Each read causes a render, so loading the whole history takes larger steps.
+const MAX_RECORDS_PER_READ = 250;
 
 type HistoryState = {
   /** The entries loaded so far, newest first. */
@@ -15,7 +18,7 @@ type HistoryState = {
   unreadableCount: number;
   /** Loads page by page until `entries` holds `entryCount` entries or the whole history. */
   loadEntries(entryCount: number): Promise<void>;
-  /** Resolves with the readable analyses among `keys`, in order. */
+  /** Resolves with the readable analyses among one page of `keys`, in order. */
   readAnalyses(keys: string[]): Promise<Analysis[]>;
   /** Resolves with false if the user has deleted this analysis. Rejects if the write fails. */
   writeAnalysis(analysis: Analysis): Promise<boolean>;
@@ -36,12 +39,19 @@ export function createHistoryStore(storage: KeyValueStorage) {
       return get().loadStatus !== 'complete' && get().entries.length < entryCount;
     }
 
+    function isUnloaded(key: string): boolean {
+      // The comparison with the newest unloaded key spares a new analysis the search.
+      return (
+        unloadedKeys === null || (key <= (unloadedKeys[0] ?? '') && unloadedKeys.includes(key))
+      );
+    }
+
     async function loadPage(entryCount: number): Promise<void> {
       if (!needsEntries(entryCount)) {
         return;
       }
       unloadedKeys ??= await repository.listKeys();
-      const pageSize = Math.min(HISTORY_PAGE_SIZE, entryCount - get().entries.length);
+      const pageSize = Math.min(MAX_RECORDS_PER_READ, entryCount - get().entries.length);
       const page = await repository.readAnalyses(unloadedKeys.splice(0, pageSize));
       set({
         entries: get().entries.concat(page.records.map(createHistoryEntry)),
@@ -73,13 +83,8 @@ export function createHistoryStore(storage: KeyValueStorage) {
       },
 
       async readAnalyses(keys) {
-        const analyses = [];
-        for (let offset = 0; offset < keys.length; offset += HISTORY_PAGE_SIZE) {
-          const pageKeys = keys.slice(offset, offset + HISTORY_PAGE_SIZE);
-          const page = await enqueue(() => repository.readAnalyses(pageKeys));
-          analyses.push(...page.records);
-        }
-        return analyses;
+        const { records } = await enqueue(() => repository.readAnalyses(keys));
+        return records;
       },
 
       writeAnalysis: (analysis) =>
@@ -89,7 +94,7 @@ export function createHistoryStore(storage: KeyValueStorage) {
             return false;
           }
           await repository.writeAnalysis(analysis);
-          if (unloadedKeys !== null && !unloadedKeys.includes(key)) {
+          if (!isUnloaded(key)) {
             set({ entries: upsertEntry(get().entries, createHistoryEntry(analysis)) });
           }
           return true;

@@ -63,7 +63,8 @@ export function useLinkActions(store: EditorStore) {
       }
       const url = getUrl();
       const analysisId =
-        analysisIdsByUrl.get(url) ?? analyses.createAnalysis(normalizeUrl(url) ?? url, url);
+        analysisIdsByUrl.get(url) ??
+        analyses.createAnalysis(normalizeUrl(url) ?? url, { inputUrl: url });
       analysisIdsByUrl.set(url, analysisId);
       void analyses.getStore(analysisId).getState().runAnalysis();
       recordExport(url);

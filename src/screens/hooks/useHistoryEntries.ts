@@ -1,11 +1,18 @@
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useStores } from '../AppContext';
+
+function skipSubscription() {
+  return () => undefined;
+}
 
 /** Keeps at least `minCount` entries loaded, and returns all loaded entries that are not deleted. */
 export function useHistoryEntries(minCount: number) {
   const { history, deletion } = useStores();
-  const entries = useStore(history, (state) => state.entries);
+  // A covered screen would otherwise render again for every page loaded and every link saved.
+  const subscribe = useIsFocused() ? history.subscribe : skipSubscription;
+  const entries = useSyncExternalStore(subscribe, () => history.getState().entries);
   const hiddenKeys = useStore(deletion, (state) => state.hiddenKeys);
 
   useEffect(() => {
