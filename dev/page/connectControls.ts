@@ -8,8 +8,6 @@ import { TEST_API_KEYS } from '../standIns/createFakeScanner';
 
 type StandIns = { device: FakeDevice; qrScanner: FakeQrScanner; storage: KeyValueStorage };
 
-const SAMPLE_HISTORY_SIZE = 1000;
-
 function getInput(form: HTMLFormElement, name: string): HTMLInputElement {
   return form.elements.namedItem(name) as HTMLInputElement;
 }
@@ -52,7 +50,8 @@ function connectButtons(form: HTMLFormElement, { device, qrScanner, storage }: S
     },
     async history() {
       const { writeAnalysis } = createAnalysisRepository(storage);
-      await Promise.all(createSampleHistory(SAMPLE_HISTORY_SIZE).map(writeAnalysis));
+      const analyses = createSampleHistory(getInput(form, 'historySize').valueAsNumber);
+      await Promise.all(analyses.map(writeAnalysis));
       location.reload();
     },
     restart: () => location.reload(),

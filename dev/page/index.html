@@ -135,7 +135,8 @@
       </div>
       <div class="row">
         <button name="restart">Restart app</button>
-        <button name="history">Add 1,000 history items</button>
+        <button name="history">Add history items</button>
+        <input type="number" name="historySize" value="1000" min="1" aria-label="History items" />
       </div>
 
       <h2>VirusTotal test keys</h2>

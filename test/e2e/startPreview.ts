@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import { chromium } from 'playwright-core';
 import which from 'which';
 
@@ -24,8 +25,8 @@ function findChromium() {
   return executablePath;
 }
 
-async function readPrintedOrigin(serverProcess) {
-  for await (const line of createInterface(serverProcess.stdout)) {
+async function readPrintedOrigin(output: Readable) {
+  for await (const line of createInterface(output)) {
     const [origin] = /http:\S+/.exec(line) ?? [];
     if (origin) {
       return origin;
@@ -35,8 +36,11 @@ async function readPrintedOrigin(serverProcess) {
 }
 
 /** Starts Chromium and the server of `npm run dev`, with every host sent to the sample routes. */
-export async function startPreview() {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+export async function startPreview(extraChromiumFlags: string[] = []) {
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: [...CHROMIUM_FLAGS, ...extraChromiumFlags],
+  });
   const serverProcess = spawn(
     process.execPath,
     ['--require', 'tsx/cjs', 'dev/server/main.ts', '--port', '0', '--samples-only'],
@@ -44,7 +48,7 @@ export async function startPreview() {
   );
   return {
     browser,
-    origin: await readPrintedOrigin(serverProcess),
+    origin: await readPrintedOrigin(serverProcess.stdout),
     async close() {
       serverProcess.kill();
       await browser.close();
