@@ -17,6 +17,11 @@ export const SAMPLE_LINKS: { label: string; text: string }[] = [
   { label: 'One-time link', text: 'https://short.example/welcome' },
   { label: 'Lost tag', text: 'https://shop.example/register?utm_source=ads&utm_medium=paid' },
   { label: 'Depends on device', text: 'https://short.example/get' },
+  { label: 'Very long text', text: 'https://short.example/long' },
+  { label: 'Right to left', text: 'https://short.example/arabic' },
+  { label: 'Japanese', text: 'https://short.example/japanese' },
+  { label: 'International domain', text: 'https://bücher.example/neu' },
+  { label: 'Lookalike letters', text: 'https://short.example/account' },
   {
     label: 'Wrapped link',
     text: 'https://eur01.safelinks.protection.outlook.com/?url=https%3A%2F%2Fshort.example%2Fsale&reserved=0',

@@ -8,6 +8,7 @@ import {
   type Routes,
   type ScriptedResponse,
 } from '../../test/routes';
+import { LAYOUT_ROUTES } from './layoutRoutes';
 
 function delayResponse(delayMs: number, response: ScriptedResponse): Route {
   return () => sleep(delayMs, response);
@@ -113,4 +114,6 @@ export const SAMPLE_ROUTES: Routes = {
   },
   'https://get.example/phone': servePage('Get the app for your phone'),
   'https://get.example/desktop': servePage('Get the app for your computer'),
+
+  ...LAYOUT_ROUTES,
 };
