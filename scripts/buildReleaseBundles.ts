@@ -1,4 +1,5 @@
 import { mkdir, readFile, stat } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PROJECT_DIRECTORY, runCommand, runNodeScript } from './runCommand';
 
@@ -11,7 +12,11 @@ const HERMESC_DIRECTORIES = new Map([
 ]);
 
 function getHermescPath(): string {
-  const packageDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
+  // The bytecode version must match the runtime, so this is React Native's own dependency.
+  const requireFromReactNative = createRequire(require.resolve('react-native/package.json'));
+  const packageDirectory = path.dirname(
+    requireFromReactNative.resolve('hermes-compiler/package.json'),
+  );
   const binaryDirectory = HERMESC_DIRECTORIES.get(process.platform) ?? 'linux64-bin';
   return path.join(packageDirectory, 'hermesc', binaryDirectory, 'hermesc');
 }
