@@ -22,6 +22,14 @@ describe('removeTrackingParams', () => {
       'https://www.instagram.com/p/a/?img_index=2',
     ],
     ['https://www.tiktok.com/@a/video/1?_t=8&_r=1', 'https://www.tiktok.com/@a/video/1'],
+    [
+      'https://www.tiktok.com/@a/video/1?user_id=6&sec_user_id=M&timestamp=1&checksum=f',
+      'https://www.tiktok.com/@a/video/1',
+    ],
+    ['https://a.io/?igshid=1', 'https://a.io/'],
+    ['https://maps.app.goo.gl/a?g_st=ic', 'https://maps.app.goo.gl/a'],
+    ['https://www.google.com/maps/place/A?entry=ttu&g_ep=E', 'https://www.google.com/maps/place/A'],
+    ['https://www.amazon.com/dp/B0?starsLeft=1&psc=1', 'https://www.amazon.com/dp/B0?psc=1'],
     ['https://x.com/a/status/1?s=46&t=b', 'https://x.com/a/status/1'],
     ['https://m.facebook.com/story.php?id=2&__cft__[0]=a', 'https://m.facebook.com/story.php?id=2'],
     ['https://www.linkedin.com/posts/a?trk=b&rcm=c', 'https://www.linkedin.com/posts/a'],
@@ -50,6 +58,8 @@ describe('removeTrackingParams', () => {
     'https://notyoutube.com/?si=1',
     'https://youtube.com.a.io/?si=1',
     'https://youtube.com@a.io/youtube.com?si=1',
+    'https://ads.tiktok.com/report?user_id=1',
+    'https://www.bing.com/maps?sp=point.47.6_-122.1_Office',
     'https://console.aws.amazon.com/?tag=prod',
   ])('finds no tracker in %s', (url) => {
     expect(removeTrackingParams(url)).toEqual({ url, removedParams: [], protectionReason: null });

@@ -30,6 +30,7 @@ export const GLOBAL_PARAM_RULES: ParamRules = {
     'Google Shopping click ID': 'srsltid',
     'Facebook click ID': 'fbclid',
     'Facebook share tracking': 'fb_action_ids fb_action_types fb_ref fb_source mibextid',
+    'Instagram share ID': 'igshid',
     'Microsoft Ads click ID': 'msclkid',
     'TikTok click ID': 'ttclid',
     'X click ID': 'twclid',

@@ -55,17 +55,20 @@ export const SITE_PARAM_RULES: SiteParamRules[] = [
   // Social networks
   {
     hosts: '*.instagram.com',
-    trackers: { 'Instagram share ID': 'igsh igshid', 'Instagram share tracking': 'ig_rid ig_mid' },
+    trackers: { 'Instagram share ID': 'igsh', 'Instagram share tracking': 'ig_rid ig_mid' },
     functional: { 'Photo number': 'img_index' },
   },
-  { hosts: '*.threads.com *.threads.net', trackers: { 'Threads share ID': 'xmt slof igshid' } },
+  { hosts: '*.threads.com *.threads.net', trackers: { 'Threads share ID': 'xmt slof' } },
   {
-    hosts: '*.tiktok.com',
+    // Not the advertising and developer subdomains, where "user_id" and "timestamp" select data.
+    hosts: 'tiktok.com www.tiktok.com m.tiktok.com vm.tiktok.com vt.tiktok.com shop.tiktok.com',
     trackers: {
       'TikTok share ID': '_t _r _d u_code',
+      'TikTok account that shared it': 'user_id sec_user_id',
       'TikTok share tracking': `is_from_webapp is_copy_url sender_device sender_web_id web_id
         share_app_id share_app_name share_author_id share_iid share_link_id social_share_type
-        tt_from preview_pb refer ug_btm`,
+        tt_from preview_pb refer ug_btm ugbiz_name share_item_id sharer_language source timestamp
+        checksum`,
     },
   },
   {
@@ -119,7 +122,7 @@ export const SITE_PARAM_RULES: SiteParamRules[] = [
     hosts: AMAZON_HOSTS,
     pathTrackerKey: 'ref',
     trackers: {
-      'Amazon click source': 'ref ref_ pd_rd_* pf_rd_* content-id social_share',
+      'Amazon click source': 'ref ref_ pd_rd_* pf_rd_* content-id social_share starsLeft',
       'Amazon search tracking': 'qid sr crid sprefix dib dib_tag dchild __mk_*',
       'Amazon affiliate tag': 'tag ascsubtag linkCode linkId camp creative creativeASIN',
       'Amazon ad tracking': `aaxitk sp_csd spLa hvadid hvbmt hvdev hvdvcmdl hvlocint hvlocphy hvnetw
@@ -180,7 +183,7 @@ export const SITE_PARAM_RULES: SiteParamRules[] = [
   {
     hosts: GOOGLE_HOSTS,
     trackers: {
-      'Google click tracking': 'ved uact',
+      'Google click tracking': 'ved uact entry g_ep g_st',
       'Google search session': 'ei sei sxsrf sca_esv sca_upv iflsig fbs',
       'What was typed in the search box': 'oq aqs gs_*',
       'Browser details': 'rlz source sourceid sclient biw bih dpr',
@@ -191,6 +194,10 @@ export const SITE_PARAM_RULES: SiteParamRules[] = [
       'Search filters': 'tbs',
       Country: 'gl',
     },
+  },
+  {
+    hosts: 'maps.google.com maps.app.goo.gl',
+    trackers: { 'Google Maps share source': 'entry g_ep g_st' },
   },
   {
     hosts: 'docs.google.com drive.google.com',
@@ -204,7 +211,8 @@ export const SITE_PARAM_RULES: SiteParamRules[] = [
   },
   {
     hosts: 'bing.com www.bing.com',
-    trackers: { 'Bing search tracking': 'cvid form FORM pq qs sc sk sp ghc ghsh ghacc' },
+    // Not "sp", which holds the pins of a map.
+    trackers: { 'Bing search tracking': 'cvid form FORM pq qs sc sk ghc ghsh ghacc' },
     functional: { 'Search terms': 'q' },
   },
 
