@@ -1,4 +1,4 @@
-import { analyzeRoutes, START_URL, TARGET_URL } from '../../../test/analyzeRoutes';
+import { analyzeRoutes, DEFAULT_LIMITS, START_URL, TARGET_URL } from '../../../test/analyzeRoutes';
 import { redirectTo, serveHtml, servePage } from '../../../test/routes';
 
 const RESET_URL = 'https://b.example/reset-password?token=4f9c1e77ab';
@@ -30,7 +30,15 @@ describe('one-time links', () => {
     ]);
   });
 
-  it('sends a single GET once approved, although the chain ends in an error', async () => {
+  it('sends GET without a HEAD once approved', async () => {
+    const { requestLines } = await analyzeRoutes(
+      { [RESET_URL]: servePage('Reset') },
+      { url: RESET_URL, confirmRequest: approveRequest },
+    );
+    expect(requestLines).toEqual([`GET ${RESET_URL}`]);
+  });
+
+  it('does not retrace an approved chain that ends in an error', async () => {
     const { requestLines } = await analyzeRoutes(
       { [START_URL]: redirectTo(RESET_URL), [RESET_URL]: { statusCode: 410 } },
       { confirmRequest: approveRequest },
@@ -50,7 +58,8 @@ describe('one-time links', () => {
 
   it('does not count the wait for an answer against the timeout', async () => {
     jest.useFakeTimers();
-    const confirmRequest = () => jest.advanceTimersByTimeAsync(60_000).then(approveRequest);
+    const delayMs = 10 * DEFAULT_LIMITS.timeoutSec * 1000;
+    const confirmRequest = () => jest.advanceTimersByTimeAsync(delayMs).then(approveRequest);
     const result = await analyzeRoutes(
       { [RESET_URL]: servePage('Reset') },
       { url: RESET_URL, confirmRequest },

@@ -32,7 +32,10 @@ export class RequestAuthorizer {
       return { isApproved: true, isOneTimeLink: false };
     }
     const requestUrl = getRequestUrl(parsedUrl.href);
-    if (!this.approvedOneTimeUrls.has(requestUrl) && !(await this.askUser({ url, reason }))) {
+    if (
+      !this.approvedOneTimeUrls.has(requestUrl) &&
+      !(await this.requestApproval({ url, reason }))
+    ) {
       return { isApproved: false, pauseReason: reason };
     }
     this.approvedOneTimeUrls.add(requestUrl);
@@ -49,15 +52,15 @@ export class RequestAuthorizer {
       return true;
     }
     // Before the first public host, a local address comes from the user or the user's own network.
-    const shouldAsk = this.hasSeenPublicHost && !this.approvedLocalHosts.has(host);
-    if (shouldAsk && !(await this.askUser({ url, reason: 'local_address' }))) {
+    const needsApproval = this.hasSeenPublicHost && !this.approvedLocalHosts.has(host);
+    if (needsApproval && !(await this.requestApproval({ url, reason: 'local_address' }))) {
       return false;
     }
     this.approvedLocalHosts.add(host);
     return true;
   }
 
-  private askUser(request: PausedRequest): Promise<boolean> {
+  private requestApproval(request: PausedRequest): Promise<boolean> {
     const { signal, confirmRequest } = this.options;
     return runCancellable(signal, async () => confirmRequest?.(request) ?? false);
   }

@@ -1,8 +1,11 @@
 import { gzipSync } from 'node:zlib';
-import { DEFAULT_LIMITS, START_URL } from '../../../test/analyzeRoutes';
+import { START_URL } from '../../../test/analyzeRoutes';
 import { failWith, redirectTo, serveHtml, servePage } from '../../../test/routes';
 import { startScriptedServer } from '../../../test/scriptedServer';
 import { analyzeUrl } from './analyzeUrl';
+
+// Timers are real here. This exceeds Jest's own timeout, so a slow machine cannot change a result.
+const LIMITS = { redirectLimit: 10, timeoutSec: 600 };
 
 let server;
 beforeEach(async () => {
@@ -12,7 +15,7 @@ afterEach(() => server.close());
 
 function analyzeOnServer(routes) {
   Object.assign(server.routes, routes);
-  return analyzeUrl(START_URL, { httpClient: server.httpClient, ...DEFAULT_LIMITS });
+  return analyzeUrl(START_URL, { httpClient: server.httpClient, ...LIMITS });
 }
 
 function* streamEndlessPage() {

@@ -4,12 +4,12 @@ import type { AnalysisResult, Hop } from './analysisResult';
 import { RequestAuthorizer } from './RequestAuthorizer';
 import { traceChain } from './traceChain';
 
-// These mean sign-in or a block, which GET would meet too.
-const ACCESS_STATUS_CODES = [401, 403, 429];
+// These mean a required sign-in or a block, so GET would receive them too.
+const ACCESS_DENIED_STATUS_CODES = [401, 403, 429];
 
 function isFinalHttpError({ statusCode, redirectKind }: Hop): boolean {
   const isHttpError = statusCode >= 400 && statusCode < 600;
-  return redirectKind === null && isHttpError && !ACCESS_STATUS_CODES.includes(statusCode);
+  return redirectKind === null && isHttpError && !ACCESS_DENIED_STATUS_CODES.includes(statusCode);
 }
 
 /** Some servers redirect HEAD to an error page or into a loop, and answer GET normally. */

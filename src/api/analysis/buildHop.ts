@@ -1,10 +1,10 @@
 import statuses from 'statuses';
 import { getHeader } from '../http/getHeader';
 import type { HttpHeaders } from '../services';
+import { truncateWithEllipsis } from '../text/truncateText';
 import type { Hop } from './analysisResult';
 import { getStoredByteLength } from './getStoredByteLength';
 import type { HopResponse } from './hopResponse';
-import { truncateWithEllipsis } from '../text/truncateText';
 
 // Android cannot read back a record over 2 MB, and a record holds up to 21 hops.
 const MAX_HEADER_COUNT = 64;

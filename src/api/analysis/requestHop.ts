@@ -18,6 +18,7 @@ import {
 type HopRequest = { url: string; firstMethod: Hop['method']; cookieHeader: string };
 type HopContext = HopRequest & AnalysisOptions;
 
+// A server that ignores HEAD must leave GET most of the hop's timeout.
 const HEAD_TIMEOUT_FRACTION = 1 / 3;
 
 async function sendRequest(method: Hop['method'], context: HopContext, signal: AbortSignal) {

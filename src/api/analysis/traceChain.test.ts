@@ -10,7 +10,7 @@ function createChain(redirectCount) {
   };
 }
 
-const COOKIE_GATE = {
+const COOKIE_CHECK_ROUTES = {
   [START_URL]: ({ headers }) =>
     headers.cookie === 'seen=1'
       ? servePage('Home')
@@ -55,9 +55,9 @@ describe('loops and the redirect limit', () => {
   });
 
   it('stops before a third request for a URL whose cookies keep changing', async () => {
-    let count = 0;
+    let requestCount = 0;
     const result = await analyzeRoutes({
-      [START_URL]: () => redirectTo(START_URL, 302, { 'Set-Cookie': `count=${count++}` }),
+      [START_URL]: () => redirectTo(START_URL, 302, { 'Set-Cookie': `count=${requestCount++}` }),
     });
     expect(result).toMatchObject({ errorCode: 'loop_detected', statusCodes: [302, 302] });
   });
@@ -79,16 +79,16 @@ describe('loops and the redirect limit', () => {
 });
 
 describe('cookies', () => {
-  it('passes a page that redirects to itself to set a cookie', async () => {
-    expect(await analyzeRoutes(COOKIE_GATE)).toMatchObject({
+  it('follows a page that redirects to itself to set a cookie', async () => {
+    expect(await analyzeRoutes(COOKIE_CHECK_ROUTES)).toMatchObject({
       status: 'done',
       statusCodes: [302, 200],
     });
   });
 
   it('starts each analysis without cookies', async () => {
-    await analyzeRoutes(COOKIE_GATE);
-    const { requests } = await analyzeRoutes(COOKIE_GATE);
+    await analyzeRoutes(COOKIE_CHECK_ROUTES);
+    const { requests } = await analyzeRoutes(COOKIE_CHECK_ROUTES);
     expect(requests[0].headers.cookie).toBeUndefined();
   });
 

@@ -2,8 +2,8 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { AnalysisOptions } from '../analysis/analysisOptions';
 import { getHostname } from '../url/splitUrl';
 
-const MAX_REQUESTS = 16;
-const MAX_REQUESTS_PER_HOST = 4;
+const MAX_CONCURRENCY = 16;
+const MAX_CONCURRENCY_PER_HOST = 4;
 
 export type ScheduleHop = NonNullable<AnalysisOptions['scheduleHop']>;
 type TraceLink = (scheduleHop: ScheduleHop) => Promise<void>;
@@ -23,13 +23,13 @@ function createKeyedLimit(concurrency: number) {
  * takes its host's slot before a global slot, so the queue of a slow host blocks no other host.
  */
 export function createLinkScheduler() {
-  const limitRequests = pLimit(MAX_REQUESTS);
-  const limitRequestsByHost = createKeyedLimit(MAX_REQUESTS_PER_HOST);
+  const limitRequests = pLimit(MAX_CONCURRENCY);
+  const limitRequestsByHost = createKeyedLimit(MAX_CONCURRENCY_PER_HOST);
   // The request queues are FIFO. Unless these three limits kept them short, a link's next hop would
   // wait behind the previous hop of every other link, and all links would finish at the end.
-  const limitStarts = pLimit(MAX_REQUESTS);
-  const limitStartsByHost = createKeyedLimit(MAX_REQUESTS_PER_HOST);
-  const limitHopsByHostAndIndex = createKeyedLimit(MAX_REQUESTS_PER_HOST);
+  const limitStarts = pLimit(MAX_CONCURRENCY);
+  const limitStartsByHost = createKeyedLimit(MAX_CONCURRENCY_PER_HOST);
+  const limitHopsByHostAndIndex = createKeyedLimit(MAX_CONCURRENCY_PER_HOST);
 
   function createHopScheduler(onHopEnd: () => void): ScheduleHop {
     let hopIndex = -1;

@@ -4,7 +4,7 @@ import { findProtectionReason } from '../url/findProtectionReason';
 import { normalizeUrl } from '../url/normalizeUrl';
 import { removeTrackingParams } from '../url/removeTrackingParams';
 
-export type RewriteOptions = { shouldRemoveTrackers: boolean; tags?: readonly CampaignTag[] };
+type RewriteOptions = { shouldRemoveTrackers: boolean; tags?: readonly CampaignTag[] };
 
 /** With 'protected' and 'too_long', `url` is the original link. */
 export type RewrittenLink = {

@@ -3,7 +3,7 @@ import { startScriptedServer } from '../../../test/scriptedServer';
 import { createFetchHttpClient } from './createFetchHttpClient';
 import { getHeader } from './getHeader';
 
-function sendGet(httpClient, url, overrides = {}) {
+function sendRequest(httpClient, url, overrides = {}) {
   const { signal } = new AbortController();
   return httpClient.sendRequest({ url, method: 'GET', headers: {}, signal, ...overrides });
 }
@@ -29,23 +29,26 @@ describe('createFetchHttpClient with a server', () => {
   afterEach(() => server.close());
 
   it('returns a redirect without following it', async () => {
-    const response = await sendGet(server.httpClient, 'https://a.example/old');
+    const response = await sendRequest(server.httpClient, 'https://a.example/old');
     expect([response.statusCode, getHeader(response.headers, 'Location')]).toEqual([302, '/new']);
   });
 
   it('streams the body', async () => {
-    const response = await sendGet(server.httpClient, 'https://a.example/new');
+    const response = await sendRequest(server.httpClient, 'https://a.example/new');
     expect(await new Response(response.body).text()).toContain('<title>New</title>');
   });
 
   it('keeps no cookies between requests', async () => {
-    await sendGet(server.httpClient, 'https://a.example/old');
-    await sendGet(server.httpClient, 'https://a.example/new');
+    await sendRequest(server.httpClient, 'https://a.example/old');
+    await sendRequest(server.httpClient, 'https://a.example/new');
     expect(server.requests[1].headers.cookie).toBeUndefined();
   });
 
   it('sends the body of a POST', async () => {
-    await sendGet(server.httpClient, 'https://a.example/new', { method: 'POST', body: 'url=x' });
+    await sendRequest(server.httpClient, 'https://a.example/new', {
+      method: 'POST',
+      body: 'url=x',
+    });
     expect(server.requests[0].body).toBe('url=x');
   });
 
@@ -56,19 +59,21 @@ describe('createFetchHttpClient with a server', () => {
       return neverRespond();
     };
     await expect(
-      sendGet(server.httpClient, 'https://a.example/slow', { signal: controller.signal }),
+      sendRequest(server.httpClient, 'https://a.example/slow', { signal: controller.signal }),
     ).rejects.toMatchObject({ code: 'cancelled' });
   });
 
   it('rejects with "tls_error" when the TLS handshake fails', async () => {
     const httpsOrigin = server.origin.replace('http:', 'https:');
-    await expect(sendGet(createFetchHttpClient(fetch), httpsOrigin)).rejects.toMatchObject({
+    await expect(sendRequest(createFetchHttpClient(fetch), httpsOrigin)).rejects.toMatchObject({
       code: 'tls_error',
     });
   });
 
   it('rejects with "connection_failed" when the connection is reset', async () => {
-    await expect(sendGet(server.httpClient, 'https://unscripted.example/')).rejects.toMatchObject({
+    await expect(
+      sendRequest(server.httpClient, 'https://unscripted.example/'),
+    ).rejects.toMatchObject({
       code: 'connection_failed',
     });
   });
@@ -77,7 +82,7 @@ describe('createFetchHttpClient with a server', () => {
 describe('createFetchHttpClient', () => {
   it('turns off redirects and the cookie store', async () => {
     const fetchMock = createFetchMock();
-    await sendGet(createFetchHttpClient(fetchMock), 'https://a.example/');
+    await sendRequest(createFetchHttpClient(fetchMock), 'https://a.example/');
     expect(fetchMock.mock.calls[0][1]).toMatchObject({ redirect: 'manual', credentials: 'omit' });
   });
 
@@ -89,7 +94,7 @@ describe('createFetchHttpClient', () => {
     ['http://filesystem.local@a.example/', 'http://a.example/'],
   ])('requests %s as %s', async (url, expectedUrl) => {
     const fetchMock = createFetchMock();
-    await sendGet(createFetchHttpClient(fetchMock), url);
+    await sendRequest(createFetchHttpClient(fetchMock), url);
     expect(fetchMock.mock.calls[0][0]).toBe(expectedUrl);
   });
 
@@ -100,7 +105,7 @@ describe('createFetchHttpClient', () => {
     'http://name@filesystem.local.example/notes.txt',
   ])('refuses %s, which names a local file', async (url) => {
     const fetchMock = createFetchMock();
-    await expect(sendGet(createFetchHttpClient(fetchMock), url)).rejects.toMatchObject({
+    await expect(sendRequest(createFetchHttpClient(fetchMock), url)).rejects.toMatchObject({
       code: 'connection_failed',
     });
     expect(fetchMock).not.toHaveBeenCalled();
@@ -109,13 +114,13 @@ describe('createFetchHttpClient', () => {
   it('percent-encodes a request header value that is not ASCII', async () => {
     const fetchMock = createFetchMock();
     const headers = { Cookie: 'city=Köln' };
-    await sendGet(createFetchHttpClient(fetchMock), 'https://a.example/', { headers });
+    await sendRequest(createFetchHttpClient(fetchMock), 'https://a.example/', { headers });
     expect(fetchMock.mock.calls[0][1].headers).toEqual({ Cookie: 'city=K%C3%B6ln' });
   });
 
   it('reports a silent upgrade to https as a redirect', async () => {
     const fetchMock = createFetchMock({ url: 'https://a.example/' });
-    const response = await sendGet(createFetchHttpClient(fetchMock), 'http://a.example/');
+    const response = await sendRequest(createFetchHttpClient(fetchMock), 'http://a.example/');
     expect(response.statusCode).toBe(307);
     expect(getHeader(response.headers, 'Location')).toBe('https://a.example/');
   });

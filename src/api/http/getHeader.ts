@@ -4,7 +4,7 @@ import type { HttpHeaders } from '../services';
 export function getHeaderValues(headers: HttpHeaders, name: string): string[] {
   const lowerCaseName = name.toLowerCase();
   return headers
-    .filter((header) => header[0].toLowerCase() === lowerCaseName)
+    .filter(([headerName]) => headerName.toLowerCase() === lowerCaseName)
     .map(([, value]) => value);
 }
 

@@ -1,5 +1,6 @@
 import { splitCookiesString } from 'set-cookie-parser';
 import type { HttpHeaders } from '../services';
+import { tryDecodeUriComponent } from '../url/decodePercentEncoding';
 
 const LATIN1_RUN = /[\u0080-\u00ff]+/g;
 
@@ -10,11 +11,7 @@ const LATIN1_RUN = /[\u0080-\u00ff]+/g;
 function decodeRawUtf8(value: string): string {
   return value.replace(LATIN1_RUN, (run) => {
     const escapes = Array.from(run, (character) => `%${character.charCodeAt(0).toString(16)}`);
-    try {
-      return decodeURIComponent(escapes.join(''));
-    } catch {
-      return run;
-    }
+    return tryDecodeUriComponent(escapes.join('')) ?? run;
   });
 }
 

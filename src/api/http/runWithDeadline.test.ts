@@ -1,21 +1,23 @@
 import { neverRespond } from '../../../test/routes';
 import { runWithDeadline } from './runWithDeadline';
 
-const waitForever = (deadline) => deadline.race(neverRespond());
+const racePendingPromise = (deadline) => deadline.race(neverRespond());
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('runWithDeadline', () => {
   it('rejects with "timeout" although the awaited promise ignores the signal', async () => {
-    const outcome = runWithDeadline({ timeoutMs: 1000 }, waitForever).catch((error) => error);
+    const outcome = runWithDeadline({ timeoutMs: 1000 }, racePendingPromise).catch(
+      (error) => error,
+    );
     await jest.advanceTimersByTimeAsync(1000);
     expect((await outcome).code).toBe('timeout');
   });
 
   it('rejects with "cancelled" when the signal aborts', async () => {
     const controller = new AbortController();
-    const outcome = runWithDeadline({ signal: controller.signal }, waitForever);
+    const outcome = runWithDeadline({ signal: controller.signal }, racePendingPromise);
     controller.abort();
     await expect(outcome).rejects.toMatchObject({ code: 'cancelled' });
   });

@@ -1,13 +1,15 @@
 import { formatPublishedDate, formatRelativeTime } from './formatTime';
 
 describe('formatRelativeTime', () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') }));
+  afterEach(() => jest.useRealTimers());
+
   it.each([
     ['2027-01-08T11:59:30Z', 'just now'],
     ['2027-01-08T12:05:00Z', 'just now'],
     ['2027-01-08T11:55:00Z', '5 minutes ago'],
     ['2027-01-05T12:00:00Z', '3 days ago'],
   ])('formats %s as "%s"', (isoTime, expectedText) => {
-    jest.useFakeTimers({ now: new Date('2027-01-08T12:00:00Z') });
     expect(formatRelativeTime(isoTime)).toBe(expectedText);
   });
 });

@@ -1,7 +1,8 @@
 // One ASCII escape, or a run of non-ASCII escapes, which is decodable only as a whole.
 const ESCAPE_SEQUENCE = /%[0-7][\da-f]|(?:%[89a-f][\da-f])+/gi;
 
-function tryDecodeUtf8(text: string): string | null {
+/** Returns null if `text` has a stray "%" or bytes that are not valid UTF-8. */
+export function tryDecodeUriComponent(text: string): string | null {
   try {
     return decodeURIComponent(text);
   } catch {
@@ -18,7 +19,7 @@ export function decodePercentEncoding(text: string): string {
     return text;
   }
   return (
-    tryDecodeUtf8(text) ??
-    text.replace(ESCAPE_SEQUENCE, (sequence) => tryDecodeUtf8(sequence) ?? sequence)
+    tryDecodeUriComponent(text) ??
+    text.replace(ESCAPE_SEQUENCE, (sequence) => tryDecodeUriComponent(sequence) ?? sequence)
   );
 }

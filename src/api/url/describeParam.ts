@@ -2,7 +2,7 @@ import { GLOBAL_PARAM_RULES, type KeysByLabel, type ParamRules } from './rules/g
 import { createHostIndex, findHostRules, splitList } from './rules/ruleIndex';
 import { SITE_PARAM_RULES } from './rules/siteParamRules';
 
-export type ParamDescription = { label: string; isTracker: boolean };
+type ParamDescription = { label: string; isTracker: boolean };
 
 type KeyEntry = [key: string, description: ParamDescription];
 type KeyIndex = { exactKeys: Map<string, ParamDescription>; prefixes: KeyEntry[] };

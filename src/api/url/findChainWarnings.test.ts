@@ -23,24 +23,24 @@ describe('findChainWarnings', () => {
   });
 
   it.each(['myapp://open/setup.exe', 'http://['])(
-    'judges the hops before the target %s',
+    'checks the hops before the target %s',
     (target) => {
       expect(findCodes(['https://paypa1.com/a', target])).toEqual(['swapped_characters']);
     },
   );
 
-  it('raises nothing for an empty chain', () => {
+  it('returns no warning for an empty chain', () => {
     expect(findCodes([])).toEqual([]);
   });
 
   describe('encryption', () => {
-    it('reports a drop from https to http without also noting plain http', () => {
+    it('reports a downgrade from https to http without also reporting plain http', () => {
       expect(findChainWarnings({ urls: ['https://s.example/a', 'http://shop.example/b'] })).toEqual(
         [{ code: 'https_downgrade', severity: 'caution', hostname: 'shop.example' }],
       );
     });
 
-    it('notes plain http once for a chain that never used https', () => {
+    it('reports plain http once for a chain that never used https', () => {
       expect(findCodes(['http://s.example/a', 'http://shop.example/b'])).toEqual(['plain_http']);
     });
 
@@ -48,7 +48,7 @@ describe('findChainWarnings', () => {
       expect(findCodes(['http://shop.example/a', 'https://shop.example/a'])).toEqual([]);
     });
 
-    it('ignores a drop that returns to https', () => {
+    it('ignores a downgrade that returns to https', () => {
       expect(
         findCodes(['https://s.example/a', 'http://shop.example/b', 'https://shop.example/b']),
       ).toEqual([]);
@@ -61,13 +61,13 @@ describe('findChainWarnings', () => {
       ['http://shop.example/sale', 'https://www.shop.example/en-us/'],
       ['https://shop.example/sale?utm_source=a', 'https://shop.example/index.html?utm_source=a'],
       ['https://old.example/2019/our-spring-sale', 'https://shop.example/'],
-    ])('notes that %s ended on %s', (firstUrl, finalUrl) => {
+    ])('reports that %s ended on %s', (firstUrl, finalUrl) => {
       expect(findChainWarnings({ urls: [firstUrl, finalUrl] })).toMatchObject([
         { code: 'ended_on_home_page', severity: 'info' },
       ]);
     });
 
-    it('notes a deep link behind a short link', () => {
+    it('reports a specific page behind a short link', () => {
       expect(
         findCodes(['https://s.example/a', 'https://shop.example/sale', 'https://shop.example/']),
       ).toEqual(['ended_on_home_page']);

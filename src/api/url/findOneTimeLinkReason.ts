@@ -56,14 +56,25 @@ const ROUTE_WORD =
 const MIN_ROUTE_WORD_RATIO = 2 / 3;
 const MIN_TOKEN_LENGTH = 6;
 const UUID = /^[\da-f-]{36}$/;
+const SLUG_WORDS = /-[a-z]{3,}-[a-z]{2,}(?:-|$)/;
+const PERCENT_ESCAPE = /%../;
+const RANDOM_TEXT_PATTERNS = [
+  // A long number, digits mixed with letters, or more letters than a word has.
+  /\d{6}|[a-z]\d{3}|\d[a-z]+\d|\d{3}[a-z]|[a-z]{20}/i,
+  // Letter case that alternates faster than in camel case.
+  /[a-z][A-Z]{1,2}[a-z]{1,2}[A-Z]/,
+];
+
+function isRandomText(text: string): boolean {
+  return RANDOM_TEXT_PATTERNS.some((pattern) => pattern.test(text));
+}
 
 /** Distinguishes "abc123" and "kQzPwRtY" from "oauth2", "forgotPassword" and "top-10-tips-2024". */
 function isTokenShaped(text: string): boolean {
-  const isRandom = (part: string) =>
-    /\d{6}|[a-z]\d{3}|\d[a-z]+\d|\d{3}[a-z]|[a-z]{20}/i.test(part) ||
-    /[a-z][A-Z]{1,2}[a-z]{1,2}[A-Z]/.test(part);
-  const isSlug = /-[a-z]{3,}-[a-z]{2,}(?:-|$)/.test(text) && !UUID.test(text);
-  return text.length >= MIN_TOKEN_LENGTH && !isSlug && text.split(/%../).some(isRandom);
+  const isSlug = SLUG_WORDS.test(text) && !UUID.test(text);
+  // The hexadecimal digits of a percent escape are no evidence of a token.
+  const parts = text.split(PERCENT_ESCAPE);
+  return text.length >= MIN_TOKEN_LENGTH && !isSlug && parts.some(isRandomText);
 }
 
 /** Distinguishes an endpoint such as "magic link" from a slug such as "magic mouse". */
@@ -106,7 +117,7 @@ function matchPurpose(names: string[]): OneTimeLinkReason | null {
 }
 
 /**
- * Returns what a request for `url` may use up or trigger, or null for an ordinary link. A one-time
+ * Returns what a request for `url` may consume or trigger, or null for an ordinary link. A one-time
  * link has both a purpose and a secret, so "/login?next=/inbox" and "/file?token=1" are ordinary.
  */
 export function findOneTimeLinkReason(url: ParsedUrl): OneTimeLinkReason | null {

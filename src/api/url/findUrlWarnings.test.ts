@@ -128,7 +128,7 @@ describe('findUrlWarnings', () => {
       ]);
     });
 
-    it.each(['user:secret', 'jane.doe', 'jane%40mail.com:secret', 'www.shop.example'])(
+    it.each(['user:secret', 'first.last', 'name%40mail.com:secret', 'www.shop.example'])(
       'ignores the userinfo %s',
       (userinfo) => {
         expect(findCodes(`https://${userinfo}@shop.example`)).toEqual([]);
@@ -198,7 +198,7 @@ describe('findUrlWarnings', () => {
     });
   });
 
-  describe('honest hosts', () => {
+  describe('legitimate hosts', () => {
     it.each([
       ["a brand's sign-in host", 'login.paypal.com'],
       ['an unlisted country domain', 'signin.amazon.nl'],
@@ -228,7 +228,7 @@ describe('findUrlWarnings', () => {
       ['a Russian name', 'пример.рф'],
       ['a Japanese name', '例え.jp'],
       ['the name of an object property', 'constructor.com'],
-    ])('raises nothing for %s', (_description, hostname) => {
+    ])('returns no warning for %s', (_description, hostname) => {
       expect(findUrlWarnings(`https://${hostname}`)).toEqual([]);
     });
 
@@ -251,9 +251,12 @@ describe('findUrlWarnings', () => {
       expect(findCodes('https://[2001:db8::1]/')).toEqual(['ip_address_host']);
     });
 
-    it.each(['http://192.168.0.1/', 'http://localhost:3000/'])('raises nothing for %s', (url) => {
-      expect(findUrlWarnings(url)).toEqual([]);
-    });
+    it.each(['http://192.168.0.1/', 'http://localhost:3000/'])(
+      'returns no warning for %s',
+      (url) => {
+        expect(findUrlWarnings(url)).toEqual([]);
+      },
+    );
   });
 
   describe('programs', () => {
@@ -282,13 +285,13 @@ describe('findUrlWarnings', () => {
     );
   });
 
-  it('notes plain http', () => {
+  it('reports plain http', () => {
     expect(findUrlWarnings('http://shop.example')).toEqual([
       { code: 'plain_http', severity: 'info', hostname: 'shop.example' },
     ]);
   });
 
-  it('notes an unusual port', () => {
+  it('reports an unusual port', () => {
     expect(findUrlWarnings('https://shop.example:8081')).toEqual([
       { code: 'unusual_port', severity: 'info', port: '8081' },
     ]);
@@ -307,7 +310,7 @@ describe('findUrlWarnings', () => {
   );
 
   it.each(['', 'not a link', 'mailto:a@paypa1.com', 'https://'])(
-    'raises nothing for %j',
+    'returns no warning for %j',
     (text) => {
       expect(findUrlWarnings(text)).toEqual([]);
     },

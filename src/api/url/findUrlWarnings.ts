@@ -1,7 +1,7 @@
 import { findChainWarnings } from './findChainWarnings';
 import type { UrlWarning } from './warnings/urlWarning';
 
-export type { UrlWarning, WarningSeverity } from './warnings/urlWarning';
+export type { UrlWarning };
 
 /**
  * Returns the warning signs that `url` shows before any request, most severe first. `url` may be

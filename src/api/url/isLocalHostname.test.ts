@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { isLocalHostname } from './isLocalHostname';
 import { parseUrl } from './parseUrl';
 
-const isLocalHost = (host) => isLocalHostname(parseUrl(`http://${host}/`).hostname);
+const isLocalAfterParsing = (host) => isLocalHostname(parseUrl(`http://${host}/`).hostname);
 
 describe('isLocalHostname', () => {
   it.each([
@@ -30,7 +30,7 @@ describe('isLocalHostname', () => {
     ['an IPv4-mapped private address', '[::ffff:192.168.0.1]'],
     ['a private address behind NAT64', '[64:ff9b::10.0.0.1]'],
   ])('is true for %s', (_description, host) => {
-    expect(isLocalHost(host)).toBe(true);
+    expect(isLocalAfterParsing(host)).toBe(true);
   });
 
   it.each([
@@ -46,7 +46,7 @@ describe('isLocalHostname', () => {
     ['a documentation IPv6 address', '[2001:db8::1]'],
     ['an IPv4-mapped public address', '[::ffff:203.0.113.7]'],
   ])('is false for %s', (_description, host) => {
-    expect(isLocalHost(host)).toBe(false);
+    expect(isLocalAfterParsing(host)).toBe(false);
   });
 
   it('returns a boolean for any text', () => {

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { URL } from 'whatwg-url-minimum';
 import { MAX_URL_LENGTH, normalizeUrl } from './normalizeUrl';
 
 describe('normalizeUrl', () => {
@@ -62,5 +64,22 @@ describe('normalizeUrl', () => {
 
   it('rejects a URL one character over the maximum length', () => {
     expect(normalizeUrl('https://example.com/'.padEnd(MAX_URL_LENGTH + 1, 'a'))).toBeNull();
+  });
+
+  it('agrees with the underlying parser on any path, query or fragment', () => {
+    const unit = fc.oneof(
+      fc.constantFrom('https://', 'a.io/', '[::1]', '%2e', '&amp;', '/', '.'),
+      fc.string({ minLength: 1, maxLength: 1 }),
+    );
+    const separators = fc.constantFrom('/', '/?', '/#');
+    const property = fc.property(
+      separators,
+      fc.string({ unit, maxLength: 4 }),
+      (separator, suffix) => {
+        const url = `https://a.example${separator}${suffix}`;
+        expect(normalizeUrl(url)).toBe(new URL(url).href);
+      },
+    );
+    fc.assert(property, { seed: 1, numRuns: 3000 });
   });
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { parseDeepLink } from './parseDeepLink';
 
 describe('parseDeepLink', () => {
@@ -22,5 +23,13 @@ describe('parseDeepLink', () => {
     'https://analyze?url=a.io',
   ])('ignores %s', (deepLink) => {
     expect(parseDeepLink(deepLink)).toBeNull();
+  });
+
+  it('returns any text that was percent-encoded', () => {
+    const texts = fc.oneof(fc.webUrl({ withQueryParameters: true }), fc.string({ unit: 'binary' }));
+    const property = fc.property(texts, (text) => {
+      expect(parseDeepLink(`linkloupe://analyze?url=${encodeURIComponent(text)}`)).toBe(text);
+    });
+    fc.assert(property, { seed: 1 });
   });
 });

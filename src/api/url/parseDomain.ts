@@ -4,7 +4,7 @@ export type ParsedDomain = ReturnType<typeof parse>;
 
 /**
  * Splits a parsed URL's `hostname` by the Public Suffix List. Private suffixes count, so that
- * "alice.github.io" and "bob.github.io" are different registrable domains.
+ * "docs.github.io" and "shop.github.io" are different registrable domains.
  */
 export function parseDomain(hostname: string): ParsedDomain {
   // Browsers load hosts that tldts considers invalid, such as a label that ends with a hyphen.

@@ -3,9 +3,9 @@ import { MAX_TEXT_LENGTH } from './parseLinkInput';
 import { MAX_LINK_COUNT, parseLinkList } from './parseLinkList';
 import * as urlParser from './parseUrl';
 
-const FIRST = 'https://b.example/spring?utm_source=news';
-const SECOND = 'https://a.example/item?id=5';
-const TOO_LONG_URL = FIRST.padEnd(MAX_URL_LENGTH + 1, 'a');
+const FIRST_URL = 'https://b.example/spring?utm_source=news';
+const SECOND_URL = 'https://a.example/item?id=5';
+const TOO_LONG_URL = FIRST_URL.padEnd(MAX_URL_LENGTH + 1, 'a');
 const LINKS_WITH_DELIMITERS = [
   'https://maps.example/@52.5,13.4,15z',
   'https://maps.example/place/Berlin,+Germany/@52.5,-13.4,15z/data=!3m1',
@@ -30,19 +30,19 @@ describe('parseLinkList', () => {
     it.each(['Spring', 'spring sale', '120', '01/02/2026', 'name@example.com', '"a, b; c"', ''])(
       'does not append the next cell %j to a link',
       (cell) => {
-        const text = formatTable([FIRST, SECOND].map((link) => [link, cell]));
-        expect(parseLinkList(text).urls).toEqual([FIRST, SECOND]);
+        const text = formatTable([FIRST_URL, SECOND_URL].map((link) => [link, cell]));
+        expect(parseLinkList(text).urls).toEqual([FIRST_URL, SECOND_URL]);
       },
     );
 
     it('reads several link columns row by row', () => {
-      const text = formatTable([[FIRST, 'c.example'], [SECOND]]);
-      expect(parseLinkList(text).urls).toEqual([FIRST, 'https://c.example', SECOND]);
+      const text = formatTable([[FIRST_URL, 'c.example'], [SECOND_URL]]);
+      expect(parseLinkList(text).urls).toEqual([FIRST_URL, 'https://c.example', SECOND_URL]);
     });
 
     it('uses the header to distinguish a numeric column from a list of ids', () => {
-      const text = formatTable([['Report'], [], ['URL', 'Clicks'], [SECOND, '120']]);
-      expect(parseLinkList(text).urls).toEqual([SECOND]);
+      const text = formatTable([['Report'], [], ['URL', 'Clicks'], [SECOND_URL, '120']]);
+      expect(parseLinkList(text).urls).toEqual([SECOND_URL]);
     });
 
     it('keeps quoted links whole', () => {
@@ -67,7 +67,7 @@ describe('parseLinkList', () => {
   });
 
   it('keeps a comma that only one link in a column has', () => {
-    const links = [FIRST, 'https://a.example/Paris,Texas', SECOND];
+    const links = [FIRST_URL, 'https://a.example/Paris,Texas', SECOND_URL];
     expect(parseLinkList(links.join('\n')).urls).toEqual(links);
   });
 
@@ -77,8 +77,8 @@ describe('parseLinkList', () => {
   });
 
   it('separates a column that starts far down the list', () => {
-    const text = `${createColumn(100)}\n${FIRST},Spring sale`;
-    expect(parseLinkList(text).urls.at(-1)).toBe(FIRST);
+    const text = `${createColumn(100)}\n${FIRST_URL},Spring sale`;
+    expect(parseLinkList(text).urls.at(-1)).toBe(FIRST_URL);
   });
 
   it('keeps any comma in a link under the header of a single column', () => {
@@ -92,19 +92,25 @@ describe('parseLinkList', () => {
   });
 
   it.each([
-    ['pipes', `URL|Clicks\n${FIRST}|1\n${SECOND}|2`],
-    ['Markdown syntax', `| URL | Clicks |\n|---|---|\n| ${FIRST} | 1 |\n|${SECOND}|2|`],
-    ['decimal commas', `${FIRST};1,5\n${SECOND};2,5`],
-    ['an unbalanced quote', `"Spring,${FIRST},1\nAutumn,${SECOND},2`],
-    ['an unbalanced quote after a link', `Spring,${FIRST}",1\nAutumn,${SECOND},2`],
-    ['a multi-line cell', `"Spring\nsale",${FIRST},1\nAutumn,${SECOND},2`],
-    ['two links in a multi-line cell', `Spring\t"${FIRST}\n${SECOND}"\t1`],
-    ['omitted trailing cells', `URL,Note\n${FIRST},new\n${SECOND}\n${SECOND}\n${SECOND}`],
-    ['a byte order mark and CR line endings', `\ufeff${FIRST}\r${SECOND}\r`],
-    ['HYPERLINK formulas', `=HYPERLINK("${FIRST}","Spring")\n=HYPERLINK("${SECOND}","Autumn")`],
-    ['numbered lines', `1. ${FIRST} - Spring, new\n2. ${SECOND}`],
+    ['pipes', `URL|Clicks\n${FIRST_URL}|1\n${SECOND_URL}|2`],
+    ['Markdown syntax', `| URL | Clicks |\n|---|---|\n| ${FIRST_URL} | 1 |\n|${SECOND_URL}|2|`],
+    ['decimal commas', `${FIRST_URL};1,5\n${SECOND_URL};2,5`],
+    ['an unbalanced quote', `"Spring,${FIRST_URL},1\nAutumn,${SECOND_URL},2`],
+    ['an unbalanced quote after a link', `Spring,${FIRST_URL}",1\nAutumn,${SECOND_URL},2`],
+    ['a multi-line cell', `"Spring\nsale",${FIRST_URL},1\nAutumn,${SECOND_URL},2`],
+    ['two links in a multi-line cell', `Spring\t"${FIRST_URL}\n${SECOND_URL}"\t1`],
+    [
+      'omitted trailing cells',
+      `URL,Note\n${FIRST_URL},new\n${SECOND_URL}\n${SECOND_URL}\n${SECOND_URL}`,
+    ],
+    ['a byte order mark and CR line endings', `\ufeff${FIRST_URL}\r${SECOND_URL}\r`],
+    [
+      'HYPERLINK formulas',
+      `=HYPERLINK("${FIRST_URL}","Spring")\n=HYPERLINK("${SECOND_URL}","Autumn")`,
+    ],
+    ['numbered lines', `1. ${FIRST_URL} - Spring, new\n2. ${SECOND_URL}`],
   ])('reads a table with %s', (_feature, text) => {
-    expect(parseLinkList(text).urls).toEqual([FIRST, SECOND]);
+    expect(parseLinkList(text).urls).toEqual([FIRST_URL, SECOND_URL]);
   });
 
   it('keeps a space in the path of a link', () => {
@@ -121,14 +127,16 @@ describe('parseLinkList', () => {
   });
 
   it('reports the lines with no link, except empty rows', () => {
-    expect(parseLinkList(`Name,URL\n\n,\nSpring,${FIRST}\nBrief,report.pdf`).skippedLines).toEqual([
+    expect(
+      parseLinkList(`Name,URL\n\n,\nSpring,${FIRST_URL}\nBrief,report.pdf`).skippedLines,
+    ).toEqual([
       { lineNumber: 1, text: 'Name,URL', reason: 'no_link' },
       { lineNumber: 5, text: 'Brief,report.pdf', reason: 'no_link' },
     ]);
   });
 
   it('reports a line with an over-long link', () => {
-    expect(parseLinkList(`${SECOND}\n${TOO_LONG_URL}`).skippedLines).toEqual([
+    expect(parseLinkList(`${SECOND_URL}\n${TOO_LONG_URL}`).skippedLines).toEqual([
       { lineNumber: 2, text: TOO_LONG_URL, reason: 'url_too_long' },
     ]);
   });
@@ -136,7 +144,7 @@ describe('parseLinkList', () => {
   it.each([
     ['no_link', 'Name,URL\n'],
     ['url_too_long', TOO_LONG_URL],
-    ['text_too_long', FIRST.padEnd(MAX_TEXT_LENGTH + 1)],
+    ['text_too_long', FIRST_URL.padEnd(MAX_TEXT_LENGTH + 1)],
   ])('returns the error code %s', (errorCode, text) => {
     expect(parseLinkList(text)).toEqual({ status: 'invalid', errorCode });
   });

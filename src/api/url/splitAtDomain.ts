@@ -1,4 +1,5 @@
-import { parseDomain } from './parseDomain';
+import { getRegistrableDomain } from './parseDomain';
+import { splitUrl } from './splitUrl';
 
 export type DomainSplit = {
   /** The scheme and the slashes after it. */
@@ -13,14 +14,17 @@ export type DomainSplit = {
   remainder: string;
 };
 
-const HTTP_AUTHORITY = /^(https?:[/\\]*)([^/\\?#]*)/i;
+const HTTP_SCHEME = /^https?:[/\\]*/i;
+const TRAILING_DOT_AND_PORT = /\.?(?::\d*)?$/;
 
 /** Splits `url` around its registrable domain. The parts join to exactly `url`. */
 export function splitAtDomain(url: string): DomainSplit {
-  const [, scheme = '', authority = ''] = HTTP_AUTHORITY.exec(url) ?? [];
+  const scheme = HTTP_SCHEME.exec(url)?.[0] ?? '';
+  const authority = scheme === '' ? '' : splitUrl(url).origin.slice(scheme.length);
   const userinfo = authority.slice(0, authority.lastIndexOf('@') + 1);
-  const hostname = authority.slice(userinfo.length).replace(/\.?(?::\d*)?$/, '');
-  const domain = hostname.slice(-(parseDomain(hostname).domain ?? hostname).length);
+  const hostname = authority.slice(userinfo.length).replace(TRAILING_DOT_AND_PORT, '');
+  // The registrable domain is in lower case, and the slice keeps the letter case of `url`.
+  const domain = hostname.slice(-getRegistrableDomain(hostname).length);
   return {
     scheme,
     userinfo,

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { getHostname, splitUrl } from './splitUrl';
 
 describe('splitUrl', () => {
@@ -9,6 +10,15 @@ describe('splitUrl', () => {
     ['', '', '', '', ''],
   ])('splits "%s"', (url, origin, path, search, hash) => {
     expect(splitUrl(url)).toEqual({ origin, path, search, hash });
+  });
+
+  it('returns parts that join to any input', () => {
+    const unit = fc.constantFrom('https:', '\ud800', ...'aB.:@/\\?# \n');
+    const property = fc.property(fc.string({ unit }), (text) => {
+      const { origin, path, search, hash } = splitUrl(text);
+      expect(origin + path + search + hash).toBe(text);
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 });
 

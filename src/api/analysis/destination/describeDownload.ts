@@ -1,10 +1,10 @@
 import { getHeader } from '../../http/getHeader';
 import { parseContentDisposition, parseContentType } from '../../http/parseContentHeaders';
 import type { HttpHeaders } from '../../services';
+import { truncateWithEllipsis } from '../../text/truncateText';
 import { decodePercentEncoding } from '../../url/decodePercentEncoding';
 import type { ParsedUrl } from '../../url/parseUrl';
 import type { Download } from '../analysisResult';
-import { truncateWithEllipsis } from '../../text/truncateText';
 
 const MAX_FIELD_LENGTH = 255;
 const FILE_EXTENSION = /\.[a-z\d-]{1,16}$/i;
@@ -15,15 +15,20 @@ function getBaseName(path: string): string {
   return path.split(/[/\\]/).at(-1)?.trim() ?? '';
 }
 
-function getFileName(url: ParsedUrl, headers: HttpHeaders): string | null {
-  const declaredName = getBaseName(parseContentDisposition(headers).fileName ?? '');
-  const pathName = getBaseName(decodePercentEncoding(url.pathname));
-  const fileName = declaredName || (FILE_EXTENSION.test(pathName) ? pathName : '');
-
-  // The extension says whether the file is a program, so padding the name must not remove it.
+/** The extension identifies a program, so a padded name is truncated before its extension. */
+function truncateFileName(fileName: string): string {
   const extension = FILE_EXTENSION.exec(fileName)?.[0] ?? '';
   const stem = fileName.slice(0, fileName.length - extension.length);
-  return truncateWithEllipsis(stem, MAX_FIELD_LENGTH - extension.length) + extension || null;
+  return truncateWithEllipsis(stem, MAX_FIELD_LENGTH - extension.length) + extension;
+}
+
+function getFileName(url: ParsedUrl, headers: HttpHeaders): string | null {
+  const declaredName = getBaseName(parseContentDisposition(headers).fileName ?? '');
+  if (declaredName !== '') {
+    return truncateFileName(declaredName);
+  }
+  const lastSegment = getBaseName(decodePercentEncoding(url.pathname));
+  return FILE_EXTENSION.test(lastSegment) ? truncateFileName(lastSegment) : null;
 }
 
 function getByteLength(headers: HttpHeaders): number | null {

@@ -21,6 +21,7 @@ export class ContentDetector {
   hasContent = false;
   /** Holds only the hidden elements that are open. */
   private readonly openElementCounts = new Map<string, number>();
+  /** Starts with a space, so that leading whitespace is skipped like any repeated whitespace. */
   private visibleText = ' ';
 
   isInside(hiddenElementName: string): boolean {

@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import type { PageCollector } from './PageCollector';
 
-// Longer than any metadata marker, so that one is found across two texts.
+// Longer than any metadata marker, so that one is found if it spans two consecutive texts.
 const OVERLAP_LENGTH = 128;
 
 /**
@@ -18,7 +18,7 @@ export class LazyHtmlParser {
 
   constructor(collector: PageCollector) {
     this.collector = collector;
-    // The parser jumps over text that it need not decode. The collector decodes what it keeps.
+    // The parser skips text that it need not decode. The collector decodes what it keeps.
     this.parser = new Parser(collector, { decodeEntities: false, detachStrings: false });
   }
 

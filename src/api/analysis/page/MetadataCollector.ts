@@ -1,6 +1,6 @@
 import { removeControlCharacters } from '../../text/sanitizeText';
-import type { AnalysisResult, PageAttribution } from '../analysisResult';
 import { truncateText } from '../../text/truncateText';
+import type { AnalysisResult, PageAttribution } from '../analysisResult';
 import { parseLinkedData } from './parseLinkedData';
 import { resolveHref } from './resolveHref';
 
@@ -38,7 +38,7 @@ export const META_NAMES = Object.values(FIELDS).flatMap(({ metaNames }) => metaN
 
 const PROFILE_URL = /^(?:https?:\/\/|www\.\S+\/)/i;
 
-function cleanText(text: string): string {
+function normalizeText(text: string): string {
   return removeControlCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
@@ -49,12 +49,12 @@ export class MetadataCollector {
   private titleText = '';
   private canonicalHref = '';
 
-  addMeta(name: string | undefined, content: string): void {
-    const metaName = name?.trim().toLowerCase() ?? '';
+  addMeta(name: string, content: string): void {
+    const metaName = name.trim().toLowerCase();
     if (!META_NAMES.includes(metaName) || this.metaValues.has(metaName)) {
       return;
     }
-    const value = cleanText(content);
+    const value = normalizeText(content);
     const isProfileUrl = FIELDS.author.metaNames.includes(metaName) && PROFILE_URL.test(value);
     if (value !== '' && !isProfileUrl) {
       this.metaValues.set(metaName, value);
@@ -62,7 +62,7 @@ export class MetadataCollector {
   }
 
   addTitle(text: string): void {
-    this.titleText ||= cleanText(text);
+    this.titleText ||= normalizeText(text);
   }
 
   addCanonicalLink(href: string): void {
@@ -100,6 +100,6 @@ export class MetadataCollector {
 
   private selectValue({ metaNames, maxLength }: Field, fallbackText = ''): string | null {
     const metaValue = metaNames.map((name) => this.metaValues.get(name)).find(Boolean);
-    return truncateText(metaValue ?? cleanText(fallbackText), maxLength) || null;
+    return truncateText(metaValue ?? normalizeText(fallbackText), maxLength) || null;
   }
 }

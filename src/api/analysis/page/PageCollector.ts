@@ -1,14 +1,13 @@
 import type { Handler } from 'htmlparser2';
+import { runInTimeSlice } from '../../runInTimeSlice';
 import { findScriptNavigation, type ScriptNavigation } from '../redirects/findScriptNavigation';
-import { isNoScriptVersion } from '../redirects/isNoScriptVersion';
-import { parseRefresh } from '../redirects/parseRefresh';
-import { resolveNavigation, type RedirectTarget } from '../redirects/resolveTarget';
+import type { RedirectTarget } from '../redirects/resolveTarget';
 import { ContentDetector } from './ContentDetector';
 import { decodeAttribute, decodeText } from './decodeHtml';
 import { MetadataCollector, type PageMetadata } from './MetadataCollector';
 import { hasMetadataMarker, hasTitleMarker } from './metadataMarkers';
+import { RefreshCollector } from './RefreshCollector';
 import { resolveHref } from './resolveHref';
-import { runInTimeSlice } from '../../runInTimeSlice';
 
 export type Page = {
   url: string;
@@ -27,8 +26,6 @@ type Attributes = Partial<Record<string, string>>;
 type CapturedElement = { kind: 'title' | 'script' | 'linked_data'; text: string };
 
 const MAX_MINIMAL_BYTE_LENGTH = 16 * 1024;
-// Each one costs a URL parse, and a page has room for thousands.
-const MAX_REFRESH_TAG_COUNT = 10;
 const COLLECTED_ELEMENTS = new Set(['base', 'body', 'input', 'link', 'meta', 'script', 'title']);
 const JAVASCRIPT_TYPE = /^(?:|module|(?:text|application)\/(?:x-)?(?:java|ecma)script)$/;
 
@@ -39,16 +36,15 @@ const JAVASCRIPT_TYPE = /^(?:|module|(?:text|application)\/(?:x-)?(?:java|ecma)s
 export class PageCollector implements Partial<Handler> {
   private readonly url: string;
   private readonly metadata = new MetadataCollector();
+  private readonly refresh = new RefreshCollector();
   private readonly scripts: string[] = [];
   private readonly content = new ContentDetector();
   private declaredBaseUrl: string | null = null;
-  private refreshTarget: RedirectTarget | null = null;
-  private noscriptRefreshTarget: RedirectTarget | null = null;
   private capturedElement: CapturedElement | null = null;
   private hasHeadEnded = false;
-  private refreshTagCount = 0;
   private passwordFieldCount = 0;
   private isLarge = false;
+  /** Whether the input so far ends between the name of a collected tag and its ">". */
   private isInsideCollectedTag = false;
 
   constructor(url: string) {
@@ -61,13 +57,14 @@ export class PageCollector implements Partial<Handler> {
 
   /** Whether the rest of the page cannot change the title, the description or the redirect. */
   isComplete(): boolean {
-    const hasAnswer = this.refreshTarget !== null || this.metadata.hasOpenGraphValues();
-    return hasAnswer && !this.isInHead() && !this.needsVisibleText();
+    const hasFinalValues =
+      this.refresh.hasUnconditionalTarget() || this.metadata.hasOpenGraphValues();
+    return hasFinalValues && !this.isInHead() && !this.needsVisibleText();
   }
 
   /** Whether more visible text could still rule out a script redirect or a `<noscript>` refresh. */
   needsVisibleText(): boolean {
-    return !this.content.hasContent && (!this.isLarge || this.noscriptRefreshTarget !== null);
+    return !this.content.hasContent && (!this.isLarge || this.refresh.hasNoscriptTarget());
   }
 
   /** Whether a tag in `text`, which is the end of the input so far, could change the result. */
@@ -85,12 +82,13 @@ export class PageCollector implements Partial<Handler> {
     // A truncated page can end inside its title.
     this.endCapture();
     const isMinimal = this.isMinimal();
+    const summary = { url: this.url, hasContent: this.content.hasContent, isLarge: this.isLarge };
     return {
       url: this.url,
       baseUrl: this.getBaseUrl(),
       metadata: await runInTimeSlice(() => this.metadata.buildMetadata(this.getBaseUrl())),
       isMinimal,
-      refreshTarget: this.refreshTarget ?? this.selectNoscriptRefreshTarget(),
+      refreshTarget: this.refresh.selectTarget(summary),
       scriptNavigation: isMinimal ? await findScriptNavigation(this.scripts) : null,
       isPasswordForm: isMinimal && this.passwordFieldCount === 1,
     };
@@ -162,21 +160,8 @@ export class PageCollector implements Partial<Handler> {
     this.metadata.addMeta(decodeAttribute(attributes.property), content);
     this.metadata.addMeta(decodeAttribute(attributes.name), content);
     if (attributes['http-equiv']?.trim().toLowerCase() === 'refresh') {
-      this.collectRefresh(content);
-    }
-  }
-
-  private collectRefresh(content: string): void {
-    const reference = parseRefresh(content);
-    this.refreshTagCount += 1;
-    if (reference === null || this.refreshTagCount > MAX_REFRESH_TAG_COUNT) {
-      return;
-    }
-    const location = { url: this.url, baseUrl: this.getBaseUrl() };
-    if (this.content.isInside('noscript')) {
-      this.noscriptRefreshTarget ??= resolveNavigation(reference, location);
-    } else {
-      this.refreshTarget ??= resolveNavigation(reference, location);
+      const isInsideNoscript = this.content.isInside('noscript');
+      this.refresh.addTag(content, { url: this.url, baseUrl: this.getBaseUrl(), isInsideNoscript });
     }
   }
 
@@ -203,12 +188,6 @@ export class PageCollector implements Partial<Handler> {
         break;
     }
     this.capturedElement = null;
-  }
-
-  private selectNoscriptRefreshTarget(): RedirectTarget | null {
-    const target = this.noscriptRefreshTarget;
-    const page = { url: this.url, hasContent: this.content.hasContent, isLarge: this.isLarge };
-    return target === null || isNoScriptVersion(target.url, page) ? null : target;
   }
 
   private isInHead(): boolean {

@@ -42,9 +42,12 @@ describe('the amount that is read', () => {
     ],
     ['Open Graph values and no content', COMPLETE_HEAD, 16],
     ['no Open Graph description', OG_TITLE + PAGE_CONTENT, 512],
-  ])('is the least that settles a page with %s', async (_name, html, expectedKilobytes) => {
-    expect(await countPaddingKilobytes(html)).toBe(expectedKilobytes);
-  });
+  ])(
+    'is the minimum that determines the result for a page with %s',
+    async (_name, html, expectedKilobytes) => {
+      expect(await countPaddingKilobytes(html)).toBe(expectedKilobytes);
+    },
+  );
 
   it.each([
     [512 * 1024, 'a > b'],

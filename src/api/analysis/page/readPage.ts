@@ -2,11 +2,11 @@ import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import sniffHtmlEncoding from 'html-encoding-sniffer';
 import { parseContentDisposition, parseContentType } from '../../http/parseContentHeaders';
 import type { Deadline } from '../../http/runWithDeadline';
+import { runInTimeSlice } from '../../runInTimeSlice';
 import type { HttpResponse } from '../../services';
 import { BodyReader } from './BodyReader';
 import { LazyHtmlParser } from './LazyHtmlParser';
 import { PageCollector, type Page } from './PageCollector';
-import { runInTimeSlice } from '../../runInTimeSlice';
 
 const HTML_MEDIA_TYPES = ['text/html', 'application/xhtml+xml'];
 const BOM_BYTE_LENGTH = 3;

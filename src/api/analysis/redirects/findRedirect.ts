@@ -2,6 +2,7 @@ import { getHeader } from '../../http/getHeader';
 import { parseContentDisposition, parseContentType } from '../../http/parseContentHeaders';
 import type { HttpHeaders } from '../../services';
 import { isHttpUrl } from '../../url/parseUrl';
+import { splitUrl } from '../../url/splitUrl';
 import { unwrapOneLayer } from '../../url/unwrapUrl';
 import type { RedirectKind } from '../analysisResult';
 import type { Page } from '../page/PageCollector';
@@ -18,10 +19,10 @@ const FILE_MEDIA_TYPE = /^application\/(?!xhtml|xml|json)/;
 
 /** A Location without a fragment keeps the fragment of the URL that was requested. */
 function inheritFragment(target: RedirectTarget, requestedUrl: string): RedirectTarget {
-  const fragmentIndex = requestedUrl.indexOf('#');
+  const { hash } = splitUrl(requestedUrl);
   const isWebUrl = target.parsedUrl !== null && isHttpUrl(target.parsedUrl);
-  return isWebUrl && fragmentIndex !== -1 && !target.url.includes('#')
-    ? resolveTarget(target.url + requestedUrl.slice(fragmentIndex), requestedUrl)
+  return isWebUrl && hash !== '' && !target.url.includes('#')
+    ? resolveTarget(target.url + hash, requestedUrl)
     : target;
 }
 

@@ -70,7 +70,7 @@ describe('findScriptNavigation', () => {
   });
 
   it.each(['('.repeat(16_000), '.a'.repeat(8000) + '()'])(
-    'survives deeply nested script %#',
+    'finds no navigation in deeply nested script %#',
     async (nesting) => {
       expect(await findScriptNavigation([`location${nesting}`])).toBeNull();
     },

@@ -1,7 +1,7 @@
 import { getRegistrableDomain } from '../../url/parseDomain';
 import { getHostname } from '../../url/splitUrl';
 
-type PageSummary = { url: string; hasContent: boolean; isLarge: boolean };
+export type PageSummary = { url: string; hasContent: boolean; isLarge: boolean };
 
 const NO_SCRIPT_URL =
   /no[-_]?(?:js|script)|enable[-_]?js|javascript|(?:bad|unsupported)[-_]?browser/i;

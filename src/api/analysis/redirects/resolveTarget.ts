@@ -1,8 +1,8 @@
 import { getRequestUrl } from '../../http/getRequestUrl';
+import { truncateWithEllipsis } from '../../text/truncateText';
 import { MAX_URL_LENGTH } from '../../url/normalizeUrl';
 import { parseUrl, type ParsedUrl } from '../../url/parseUrl';
 import { getStoredByteLength } from '../getStoredByteLength';
-import { truncateWithEllipsis } from '../../text/truncateText';
 
 export type RedirectTarget = {
   /** The absolute URL or, if the target is invalid, its text as the server wrote it. */

@@ -33,6 +33,7 @@ export function evaluateProduct(node: AnyNode | null | undefined): number {
   return node?.type === 'Literal' ? Number(node.value) || 0 : 0;
 }
 
+/** Writes "?" for a part of the path that is known only at run time. */
 function getAccessPath(node: AnyNode): string {
   switch (node.type) {
     case 'Identifier':

@@ -2,6 +2,7 @@ import {
   CJK_SENTENCE_PUNCTUATION,
   LINK_DELIMITERS,
   SPACED_LETTERS,
+  UNSPACED_LETTER,
   UNSPACED_LETTERS,
 } from './patternFragments';
 import { TOP_LEVEL_DOMAINS } from './topLevelDomains';
@@ -10,7 +11,6 @@ import { TOP_LEVEL_DOMAINS } from './topLevelDomains';
 // "https://bank.example%2eevil.example" and before a userinfo of over 50 characters, and miss hosts
 // with an underscore, many labels or adjoining CJK text.
 
-const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
 // No space marks the end of these, so they are matched by name, longest first.
 const UNSPACED_DOMAINS = [...TOP_LEVEL_DOMAINS]
   .filter((domain) => UNSPACED_LETTER.test(domain))

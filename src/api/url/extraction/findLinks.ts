@@ -1,14 +1,15 @@
 import { MAX_URL_LENGTH, trimInvisible } from '../normalizeUrl';
-import {
-  CJK_SENTENCE_PUNCTUATION,
-  LINK_DELIMITERS,
-  LINK_START,
-  UNSPACED_LETTERS,
-} from './patternFragments';
 import { findAuthority, type Authority } from './findAuthority';
 import { findPathEnd } from './findPathEnd';
 import { isSchemelessLink } from './isSchemelessLink';
 import { findMatchEnd } from './matchAt';
+import {
+  CJK_SENTENCE_PUNCTUATION,
+  LINK_DELIMITERS,
+  LINK_START,
+  UNSPACED_LETTER,
+  UNSPACED_LETTERS,
+} from './patternFragments';
 import { removeMarkup } from './removeMarkup';
 
 const HOST_OR_SCHEME_PUNCTUATION = /[.:]\S/;
@@ -16,9 +17,9 @@ const HOST_OR_SCHEME_PUNCTUATION = /[.:]\S/;
 const ZERO_WIDTH_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
 // QR code formats whose fields can contain spaces and host names.
 const NON_LINK_PAYLOAD = /^(?:WIFI:[A-Z]:|SMSTO:|MATMSG:|geo:-?\d|bitcoin:\w+\?)/i;
-// Searching for the "." or ":" first skips the words that cannot contain a link.
+// Searching for the "." or ":" first skips the words that cannot contain a link. Group 1 is the
+// word up to and including that character, and group 2 is the rest of the word.
 const CANDIDATE_WORD = /[.:](?=\S)(?<=(\S*))(\S*)/g;
-const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
 const CJK_PUNCTUATION = new RegExp(`[${CJK_SENTENCE_PUNCTUATION}]`);
 const UNSPACED_LETTER_OUTSIDE_PATH = new RegExp(
   `(?:^|\\s)[^\\s/]*[${UNSPACED_LETTERS}]|[${UNSPACED_LETTERS}]https?:`,
@@ -26,8 +27,10 @@ const UNSPACED_LETTER_OUTSIDE_PATH = new RegExp(
 const TRAILING_PUNCTUATION = '.,;:!?*|\\\u200c\u200d';
 const ENCLOSING_MARKS = `_~'"`;
 const UNDELIMITED_TEXT = new RegExp(`[^${LINK_DELIMITERS}]*`, 'y');
+// Group 1 is a list separator. It is absent if the first embedded link is a parameter value.
 const FIRST_EMBEDDED_LINK = new RegExp(`(?:=|([,;|>]|[^!-~]))${LINK_START}`, 'i');
 const ASCII_TEXT = /^[!-~]*$/;
+// The end of the text or the start of a path, after any labels that a full-width dot separates.
 const AUTHORITY_TERMINATOR = /^(?:[。．｡][a-z]+)*(?:$|[/\\?#])/;
 
 function findCandidateWords(text: string): string[] {
@@ -39,8 +42,11 @@ function findCandidateWords(text: string): string[] {
   return words;
 }
 
-function isLinkStart(word: string, authority: Authority, isWholeText: boolean): boolean {
-  const { startIndex, endIndex, hasScheme } = authority;
+function isLinkStart(
+  word: string,
+  { startIndex, endIndex, hasScheme }: Authority,
+  { isWholeText }: { isWholeText: boolean },
+): boolean {
   return (
     hasScheme ||
     isSchemelessLink({
@@ -70,11 +76,11 @@ function findLinksInWord(word: string, hasUnspacedProse: boolean): string[] {
   let authority;
   while ((authority = findAuthority(word, index)) !== null) {
     index = authority.endIndex;
-    if (!isLinkStart(word, authority, false)) {
+    if (!isLinkStart(word, authority, { isWholeText: false })) {
       continue;
     }
     const { startIndex } = authority;
-    index = findPathEnd(word, index, hasUnspacedProse);
+    index = findPathEnd(word, index, { hasUnspacedProse });
     const link = trimTrailingPunctuation(
       word.slice(startIndex, index),
       word.charAt(startIndex - 1),
@@ -99,14 +105,16 @@ function containsUnspacedProse(text: string): boolean {
 /** One word that starts with a link is that link, unless it is a list or a CJK sentence. */
 function isSingleLink(text: string): boolean {
   const authority = /\s/.test(text) ? null : findAuthority(text, 0);
-  if (authority?.startIndex !== 0 || !isLinkStart(text, authority, true)) {
+  if (authority?.startIndex !== 0 || !isLinkStart(text, authority, { isWholeText: true })) {
     return false;
   }
   const path = text.slice(authority.endIndex);
   const isList = FIRST_EMBEDDED_LINK.exec(path)?.[1] !== undefined;
   const isCjkSentence =
     CJK_PUNCTUATION.test(path) &&
-    ASCII_TEXT.test(text.slice(0, findPathEnd(text, authority.endIndex, true)));
+    ASCII_TEXT.test(
+      text.slice(0, findPathEnd(text, authority.endIndex, { hasUnspacedProse: true })),
+    );
   return AUTHORITY_TERMINATOR.test(path) && !isList && !isCjkSentence;
 }
 

@@ -30,6 +30,7 @@ class PathPatternBuilder extends REBuilder {
     const repeatedPunctuation = '[.?]+(?=[\\w/#%&=+~-])';
     const nonAsciiPunctuation = `[^!-~${this.delimiters}](?=[${SPACED_LETTERS}${UNSPACED_LETTERS}])`;
     const unpairedMarkInValue = `[()[\\]{}"'](?=[\\w%+-]*&\\w+=)`;
+    // linkify-it inserts this source before further alternatives, hence the final "|".
     return new RegExp(`${repeatedPunctuation}|${nonAsciiPunctuation}|${unpairedMarkInValue}|`);
   }
 
@@ -44,14 +45,15 @@ class PathPatternBuilder extends REBuilder {
   }
 }
 
-const PATH = new PathPatternBuilder(LINK_DELIMITERS + SYMBOLS);
-const PATH_BEFORE_UNSPACED_TEXT = new PathPatternBuilder(
+const PATH_GRAMMAR = new PathPatternBuilder(LINK_DELIMITERS + SYMBOLS);
+const PATH_GRAMMAR_WITHOUT_UNSPACED_LETTERS = new PathPatternBuilder(
   LINK_DELIMITERS + SYMBOLS + UNSPACED_LETTERS,
 );
 const PATH_START = /[/?#]/y;
 // Most paths reach the end of their word without a character that the grammar has to decide on.
 const PLAIN_PATH = /[\w/?#%&=+~.-]+(?=\)?[.,]?$)/y;
-// A separator announces more path, as in "/wiki/東京". No Japanese word starts with the particle を.
+// The path continues after a separator, as in "/wiki/東京", unless the particle を follows,
+// with which no Japanese word starts.
 const UNSPACED_SEGMENT = new RegExp(`(?<=[/?#=&+:_-])[("]?(?!を)[${UNSPACED_LETTERS}]`, 'y');
 const OPENING_BRACKET = /[[{]/y;
 
@@ -59,7 +61,11 @@ const OPENING_BRACKET = /[[{]/y;
  * Returns the end of the path, query and fragment that start at `pathIndex` in `word`, trailing
  * punctuation included. If `hasUnspacedProse` is true, CJK text can be the rest of the sentence.
  */
-export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: boolean): number {
+export function findPathEnd(
+  word: string,
+  pathIndex: number,
+  { hasUnspacedProse }: { hasUnspacedProse: boolean },
+): number {
   if (!matchAt(PATH_START, word, pathIndex)) {
     return pathIndex;
   }
@@ -68,7 +74,11 @@ export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: b
     return plainPathEndIndex;
   }
   if (hasUnspacedProse) {
-    const endIndex = findMatchEnd(PATH_BEFORE_UNSPACED_TEXT.get_path_validator(), word, pathIndex);
+    const endIndex = findMatchEnd(
+      PATH_GRAMMAR_WITHOUT_UNSPACED_LETTERS.get_path_validator(),
+      word,
+      pathIndex,
+    );
     const isRootPath = endIndex === pathIndex + 1;
     const hasMorePath =
       matchAt(UNSPACED_SEGMENT, word, endIndex) || matchAt(OPENING_BRACKET, word, endIndex);
@@ -76,5 +86,5 @@ export function findPathEnd(word: string, pathIndex: number, hasUnspacedProse: b
       return endIndex;
     }
   }
-  return findMatchEnd(PATH.get_path_validator(), word, pathIndex);
+  return findMatchEnd(PATH_GRAMMAR.get_path_validator(), word, pathIndex);
 }

@@ -5,6 +5,8 @@
 export const UNSPACED_LETTERS =
   '\\u0e00-\\u0eff\\u3005-\\u3007\\u3041-\\u30fa\\u30fc-\\u9fff\\uac00-\\ud7af\\uf900-\\ufaff\\uff66-\\uff9f';
 
+export const UNSPACED_LETTER = new RegExp(`[${UNSPACED_LETTERS}]`);
+
 /** The digits and letters of all other scripts. */
 export const SPACED_LETTERS = [
   'a-zA-Z0-9',

@@ -1,6 +1,6 @@
 import { MAX_URL_LENGTH } from '../normalizeUrl';
-import { SPACED_LETTERS } from './patternFragments';
 import { findLinks } from './findLinks';
+import { SPACED_LETTERS } from './patternFragments';
 
 /** How likely it is that the spaces in a text are inside one link. */
 export type SpacedLinkLikelihood = 'certain' | 'likely' | 'unlikely' | 'excluded';
@@ -12,7 +12,7 @@ const QUERY_CONTINUATION = /^[^?&]*[?&][\w.[\]-]+=/;
 const FILE_EXTENSION = /\.[a-z][a-z\d]{1,4}(?:#|$)/i;
 const EMAIL_ADDRESS = /^[^/=@]+@[a-z]/i;
 const PATH_CONTINUATION = /\w\/(?:\D|$)/;
-const SEARCH_PARAMETER = /[?&](?:q|query|search|search_query|text)=[^&]*$/i;
+const SEARCH_PARAMETER = /[?&](?:q|query|search|search_query|text)=/i;
 // A value whose words have the same letter case, as in "utm_campaign=spring sale".
 const MULTIWORD_VALUE = /=(?:[a-z]+(?: [a-z]+)+|[A-Z][a-z]+(?: [A-Z][a-z]+)+)$/;
 const PLAIN_WORDS = new RegExp(`^[${SPACED_LETTERS}][${SPACED_LETTERS} _-]*$`);
@@ -21,6 +21,12 @@ function containsLink(word: string): boolean {
   // A link after "=" is a parameter value, as in "sale&next=https://example.com".
   const [textBeforeValue = ''] = word.split('=', 1);
   return findLinks(textBeforeValue).length > 0;
+}
+
+function endsInSearchValue(link: string): boolean {
+  // A pattern that matched the value up to the end would take quadratic time on "?q=?q=…&".
+  const lastPairIndex = Math.max(link.lastIndexOf('&'), 0);
+  return SEARCH_PARAMETER.test(link.slice(lastPairIndex));
 }
 
 function rateContinuation(link: string, words: string[]): SpacedLinkLikelihood {
@@ -35,7 +41,7 @@ function rateContinuation(link: string, words: string[]): SpacedLinkLikelihood {
   if (FILE_EXTENSION.test(lastWord) || PATH_CONTINUATION.test(lastWord)) {
     return words.length === 1 ? 'certain' : 'likely';
   }
-  if (SEARCH_PARAMETER.test(link) || words.some((word) => QUERY_CONTINUATION.test(word))) {
+  if (endsInSearchValue(link) || words.some((word) => QUERY_CONTINUATION.test(word))) {
     return 'likely';
   }
   if (words.length > MAX_AMBIGUOUS_WORD_COUNT || !PLAIN_WORDS.test(words.join(' '))) {

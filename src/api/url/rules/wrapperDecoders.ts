@@ -1,5 +1,5 @@
-import { fromBase64any } from '@exodus/bytes/base64.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { decodeBase64 } from '../decodeBase64';
 import { decodePercentEncoding } from '../decodePercentEncoding';
 import { splitPair, type UrlParts } from '../splitUrl';
 
@@ -19,15 +19,6 @@ const BASE64URL_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz
 function findRawValue(search: string, key: string): string {
   const pairs = search.slice(1).split(PAIR_SEPARATOR);
   return splitPair(pairs.find((pair) => pair.startsWith(`${key}=`)) ?? '').rawValue;
-}
-
-/** Returns no bytes if `text` is neither base64 nor base64url. */
-function decodeBase64(text: string): Uint8Array {
-  try {
-    return fromBase64any(text);
-  } catch {
-    return new Uint8Array();
-  }
 }
 
 /** The target is the value of the first of `keys` that has one. */

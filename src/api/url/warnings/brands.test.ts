@@ -16,7 +16,7 @@ describe('BRANDS', () => {
     expect(new Set(names.map(getSkeleton)).size).toBe(names.length);
   });
 
-  it('lets every name pass on a country suffix', () => {
+  it('reports no name on a country suffix', () => {
     expect(names.flatMap((name) => findUrlWarnings(`https://login.${name}.co.nz`))).toEqual([]);
   });
 

@@ -25,7 +25,7 @@ function getSiteHostname({ hostname }: ParsedUrl): string {
 }
 
 /** On another host than `finalUrl`, a path is a short link's code unless it names a document. */
-function isDeepLink(url: ParsedUrl, finalUrl: ParsedUrl): boolean {
+function isSpecificPage(url: ParsedUrl, finalUrl: ParsedUrl): boolean {
   if (HOME_PATH.test(url.pathname)) {
     return false;
   }
@@ -40,7 +40,7 @@ export function findHomePageWarning(
   finalUrl: ParsedUrl,
   earlierUrls: ParsedUrl[],
 ): UrlWarning | null {
-  return isHomePage(finalUrl) && earlierUrls.some((url) => isDeepLink(url, finalUrl))
+  return isHomePage(finalUrl) && earlierUrls.some((url) => isSpecificPage(url, finalUrl))
     ? { code: 'ended_on_home_page', severity: 'info', hostname: finalUrl.hostname }
     : null;
 }

@@ -120,7 +120,7 @@ function getThirdPartyMentions(host: Host): Mention[] {
   );
 }
 
-/** Judges each brand name in the labels of `host` by its spelling and by what surrounds it. */
+/** Classifies each brand name in the labels of `host` by its spelling and by what surrounds it. */
 export function findMentionWarning(host: Host): UrlWarning | null {
   const mentions = getThirdPartyMentions(host);
   for (const findWarning of MENTION_RULES) {

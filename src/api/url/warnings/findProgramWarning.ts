@@ -35,7 +35,7 @@ function getFileName({ pathname }: ParsedUrl): string {
   return decodePercentEncoding(pathname.slice(pathname.lastIndexOf('/') + 1));
 }
 
-/** Judges by the response's `download` headers where they are known, or else by the path of `url`. */
+/** Checks the response's `download` headers if they are known, or else the path of `url`. */
 export function findProgramWarning(url: ParsedUrl, download?: DownloadHeaders): UrlWarning | null {
   // U+202E displays "photo\u202Egpj.exe" as "photoexe.jpg".
   const fileName = sanitizeText(download?.fileName ?? getFileName(url));

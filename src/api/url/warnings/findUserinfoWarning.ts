@@ -8,7 +8,7 @@ const NON_HOSTNAME_CHARACTERS = /[^\w.\u00c0-\u02af\u0370-\u058f-]+/;
 const EMAIL_ADDRESS = /^([\w.+-]+)%40[\w.-]+$/;
 const HOSTNAME_MARKER = /^www\.|.\.(?:com|org|net|example|test)\b/;
 
-/** Distinguishes "bank.de" from a user name such as "jane.doe". */
+/** Distinguishes "bank.de" from a user name such as "first.last". */
 function isHostname(text: string): boolean {
   const { domain, isIcann, isPrivate, isIp } = parseDomain(text);
   return Boolean(isIp || (domain && (isIcann || isPrivate))) || HOSTNAME_MARKER.test(text);

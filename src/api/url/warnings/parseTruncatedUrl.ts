@@ -31,8 +31,8 @@ function truncateUrl(url: string): string {
 
 /**
  * Parses only what the warning rules read: the start of the userinfo, the host and port, the end of
- * the path, the first query keys and the start of the fragment. A whole 4,096-character URL takes
- * ten times as long to parse.
+ * the path, the first query keys and the start of the fragment. A whole 4,096-character URL can
+ * take ten times as long to parse.
  */
 export function parseTruncatedUrl(url: string): ParsedUrl | null {
   const truncatedUrl = truncateUrl(trimInvisible(url));

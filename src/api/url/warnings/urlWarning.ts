@@ -1,7 +1,5 @@
 const SEVERITY_ORDER = ['danger', 'caution', 'info'] as const;
 
-export type WarningSeverity = (typeof SEVERITY_ORDER)[number];
-
 type BrandEvidence = {
   /** The genuine domain that the URL imitates. */
   brandDomain: string;

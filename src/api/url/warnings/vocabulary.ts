@@ -1,5 +1,7 @@
+import { splitList } from '../rules/ruleIndex';
+
 function parseWordList(text: string): ReadonlySet<string> {
-  return new Set(text.trim().split(/\s+/));
+  return new Set(splitList(text));
 }
 
 /** Words that ask for an account. They count in any label of a host that names a brand. */
