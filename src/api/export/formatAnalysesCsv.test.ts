@@ -88,9 +88,12 @@ it('needs no deviceProfile, previousFinalUrl or failedUrl', () => {
   expect(exportRow(minimalAnalysis)).toEqual(exportRow(createAnalysis()));
 });
 
-it.each(['週末の天気 🌧', 'تخفيضات', 'a, "b"\r\nc', 'a = b'])('keeps the title %j', (title) => {
-  expect(exportRow(createAnalysis({ title })).Title).toBe(title);
-});
+it.each(['週末の天気 🌧', 'تخفيضات', 'a, "b"\r\nc', 'a = b', 'Sale; -50%', 'Hi ;-)'])(
+  'keeps the title %j',
+  (title) => {
+    expect(exportRow(createAnalysis({ title })).Title).toBe(title);
+  },
+);
 
 it.each([
   '=HYPERLINK("https://a.io","x")',
@@ -104,6 +107,24 @@ it.each([
   '＝1',
 ])('escapes the formula %j', (title) => {
   expect(exportRow(createAnalysis({ title })).Title).toBe(`'${title}`);
+});
+
+it.each([
+  ['a;=1+1;b', "a;'=1+1;b"],
+  ['a;+1;-1;@b', "a;'+1;'-1;'@b"],
+  ['a;"=1+1"', `a;'"=1+1"`],
+])('escapes the formula after a semicolon in %j', (title, expected) => {
+  expect(exportRow(createAnalysis({ title })).Title).toBe(expected);
+});
+
+it('escapes the formula after a semicolon in a URL', () => {
+  const analysis = createSampleAnalysis(['https://a.io/;=1+1;']);
+  expect(exportRow(analysis)['Final URL']).toBe("https://a.io/;'=1+1;");
+});
+
+it("encodes a line break in a lost tag's key", () => {
+  const analysis = createSampleAnalysis(['https://a.io/?utm_%0A%3DA1=x', FINAL_URL]);
+  expect(exportRow(analysis)['Tags lost']).toBe('utm_%0A=A1');
 });
 
 it('quotes a cell with a semicolon', () => {

@@ -1,5 +1,4 @@
 import { BYTE_ORDER_MARK, unparse } from 'papaparse';
-import { truncateWithEllipsis } from '../text/truncateText';
 import { summarizeLink, type LinkSummary } from '../batch/linkSummary';
 import { RISK_LEVEL_LABELS } from '../messages/assessmentMessages';
 import { OUTCOME_LABELS } from '../messages/outcomeMessages';
@@ -7,6 +6,7 @@ import { getLastUrl, getUnansweredUrl } from '../storage/analysisRecord';
 import type { Analysis } from '../storage/analysisSchema';
 import type { SecurityCheck } from '../storage/securityCheckSchema';
 import { sanitizeUrl } from '../text/sanitizeText';
+import { truncateWithEllipsis } from '../text/truncateText';
 
 /** A check without `hopUrl` is about the final URL. */
 type ExportedAnalysis = Omit<Analysis, 'securityChecks'> & {
@@ -19,6 +19,9 @@ type Column = { header: string; formatCell(analysis: Analysis, summary: LinkSumm
 const FORMULA_PREFIX = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 // An import can split an unquoted cell at these too, and the second part could be a formula.
 const OTHER_DELIMITERS = /[;\t]/;
+// Excel splits at ";" in locales with a decimal comma, even inside the quotes of a later cell. Text
+// after "; " stays text there, and no formula starts with the "-)" of an emoticon.
+const SEMICOLON_BEFORE_FORMULA = /;(?!-\))(?="*[=+\-@＝＋－＠])/g;
 // A cell in Excel holds 32,767 characters.
 const MAX_CELL_LENGTH = 32_000;
 
@@ -52,7 +55,10 @@ const COLUMNS: Column[] = [
   { header: 'Description', formatCell: ({ description }) => description ?? '' },
   { header: 'Assessment', formatCell: formatAssessment },
   { header: 'VirusTotal verdict', formatCell: (_analysis, { verdict }) => verdict ?? '' },
-  { header: 'Tags lost', formatCell: (_analysis, { lostTags }) => lostTags.join(', ') },
+  {
+    header: 'Tags lost',
+    formatCell: (_analysis, { lostTags }) => sanitizeUrl(lostTags.join(', ')),
+  },
   {
     header: 'Time',
     formatCell: ({ status, updatedAt }) => (status === 'pending' ? '' : updatedAt),
@@ -60,7 +66,10 @@ const COLUMNS: Column[] = [
 ];
 
 function formatLine(cells: string[]): string {
-  return unparse([cells.map((cell) => truncateWithEllipsis(cell, MAX_CELL_LENGTH))], {
+  const escapedCells = cells
+    .map((cell) => cell.replace(SEMICOLON_BEFORE_FORMULA, ";'"))
+    .map((cell) => truncateWithEllipsis(cell, MAX_CELL_LENGTH));
+  return unparse([escapedCells], {
     escapeFormulae: FORMULA_PREFIX,
     quotes: (cell: string) => OTHER_DELIMITERS.test(cell),
   });
