@@ -89,6 +89,7 @@ describe('getReport', () => {
     ['https://a.example/page#token=1', 'https://a.example/page'],
     ['https://user:password@a.example/', 'https://a.example/'],
     ['HTTPS://user:p@ssword@a.example/#a', 'https://a.example/'],
+    ['https://a.example\\@b.example/', 'https://a.example/@b.example/'],
   ])('looks up %s as %s', async (url, expectedUrl) => {
     await scanner.getReport(url, API_KEY, signal);
 
@@ -121,6 +122,25 @@ describe('getReport', () => {
 
   it('builds no report page from an id that is not a SHA-256', async () => {
     expect(await getReportFrom(serveUrlReport({}, '../other'))).toMatchObject({ reportUrl: null });
+  });
+
+  it('lists at most 100 flagging engines', async () => {
+    const results = Object.fromEntries(
+      Array.from({ length: 500 }, (_, index) => [`Engine ${index}`, { category: 'malicious' }]),
+    );
+
+    const report = await getReportFrom(serveUrlReport({ last_analysis_results: results }));
+
+    expect(report.flaggingEngines).toHaveLength(100);
+  });
+
+  it.each(['engineName', 'result'])("truncates an engine's %s", async (fieldName) => {
+    const text = 'a'.repeat(10_000);
+    const results = { [text]: { category: 'malicious', result: text } };
+
+    const report = await getReportFrom(serveUrlReport({ last_analysis_results: results }));
+
+    expect(report.flaggingEngines[0][fieldName]).toBe(`${'a'.repeat(63)}…`);
   });
 
   it('decodes a character that is split between chunks', async () => {

@@ -1,21 +1,18 @@
 import { toBase64url } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { CodedError } from '../CodedError';
-import { getRequestUrl } from '../http/getRequestUrl';
 import type { HttpClient, SecurityScanner } from '../services';
 import { parseHttpUrl } from '../url/parseUrl';
+import { getSubmissionUrl } from './getSubmissionUrl';
 import { parseScanId, parseScanReport, parseUrlReport } from './parseVirusTotalResponse';
 import { sendVirusTotalRequest } from './sendVirusTotalRequest';
 
-/** Other VirusTotal users can see every URL that is looked up or submitted. */
 function removeUserinfoAndFragment(url: string): string {
   const parsedUrl = parseHttpUrl(url);
   if (parsedUrl === null) {
     throw new CodedError('url_rejected', 'url must be an http or https URL.');
   }
-  // Userinfo is only delimited reliably in the serialized form. Any other URL is sent as given.
-  const hasUserinfo = parsedUrl.username !== '' || parsedUrl.password !== '';
-  return getRequestUrl(hasUserinfo ? parsedUrl.href : url);
+  return getSubmissionUrl(url, parsedUrl);
 }
 
 /** A client of the VirusTotal API v3. Each call sends one request, and none is retried. */

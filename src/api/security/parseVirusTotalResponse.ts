@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { CodedError } from '../CodedError';
 import type { FlaggingEngine, SecurityReport } from '../services';
+import { truncateWithEllipsis } from '../text/truncateText';
 import type { ScannerErrorCode } from './scannerErrorCodes';
 import type { VirusTotalResponse } from './sendVirusTotalRequest';
 
@@ -8,6 +9,9 @@ const REPORT_PAGE_URL = 'https://www.virustotal.com/gui/url/';
 const SHA_256 = /^[\da-f]{64}$/;
 const MAX_UNIX_SECONDS = Date.UTC(9999, 0) / 1000;
 const FLAGGING_CATEGORIES = ['malicious', 'suspicious'] as const;
+// The flagging engines are stored with their analysis. VirusTotal has about 100 engines.
+const MAX_FLAGGING_ENGINE_COUNT = 100;
+const MAX_ENGINE_TEXT_LENGTH = 64;
 
 const ERROR_CODES_BY_STATUS = new Map<number, ScannerErrorCode>([
   [400, 'url_rejected'],
@@ -102,15 +106,16 @@ function parseBody<Body>(response: VirusTotalResponse, schema: z.ZodMiniType<Bod
 /** Lists malicious results before suspicious ones. */
 function listFlaggingEngines(results: Scan['results']): FlaggingEngine[] {
   const entries = Object.entries(results ?? {});
-  return FLAGGING_CATEGORIES.flatMap((category) =>
+  const engines = FLAGGING_CATEGORIES.flatMap((category) =>
     entries
       .filter(([, engine]) => engine.category === category)
       .map(([engineKey, engine]) => ({
-        engineName: engine.engine_name || engineKey,
+        engineName: truncateWithEllipsis(engine.engine_name || engineKey, MAX_ENGINE_TEXT_LENGTH),
         category,
-        result: engine.result || category,
+        result: truncateWithEllipsis(engine.result || category, MAX_ENGINE_TEXT_LENGTH),
       })),
   );
+  return engines.slice(0, MAX_FLAGGING_ENGINE_COUNT);
 }
 
 /** Returns null for a scan with no date or no counts, which has not finished. */

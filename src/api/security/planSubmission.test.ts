@@ -10,6 +10,14 @@ describe('planSubmission', () => {
   });
 
   it.each([
+    ['HTTPS://user:pass@a.example/p', 'https://a.example/p'],
+    ['https://user:p@ss@a.example/p', 'https://a.example/p'],
+    ['https://a.example\\@192.168.1.1/p', 'https://a.example/@192.168.1.1/p'],
+  ])('reads the unserialized %s as %s', (url, expectedUrl) => {
+    expect(planSubmission(url).url).toBe(expectedUrl);
+  });
+
+  it.each([
     ['http://localhost:3000/', 'local_address'],
     ['http://192.168.1.1/admin', 'local_address'],
     ['http://[::1]/', 'local_address'],

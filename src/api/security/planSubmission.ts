@@ -1,8 +1,8 @@
-import { getRequestUrl } from '../http/getRequestUrl';
 import { findPrivateParts, type PrivateParts } from '../url/findPrivateParts';
 import { isLocalHostname } from '../url/isLocalHostname';
 import { parseHttpUrl } from '../url/parseUrl';
 import { unwrapUrl } from '../url/unwrapUrl';
+import { getSubmissionUrl } from './getSubmissionUrl';
 
 export type RefusalReason = 'local_address' | 'not_web_address';
 
@@ -28,7 +28,7 @@ export function planSubmission(hopUrl: string): Submission {
   }
   return {
     status: 'allowed',
-    url: getRequestUrl(hopUrl),
+    url: getSubmissionUrl(hopUrl, parsedUrl),
     privateParts: findPrivateParts(parsedUrl),
   };
 }
