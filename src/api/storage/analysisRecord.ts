@@ -2,6 +2,9 @@ import type { AnalysisResult } from '../analysis/analysisResult';
 import type { DeviceProfile } from '../analysis/deviceProfiles';
 import type { Analysis } from './analysisSchema';
 
+// A link whose destination differs on every visit would otherwise add checks without limit.
+const MAX_EARLIER_CHECK_COUNT = 10;
+
 type NewAnalysisFields = Pick<
   Analysis,
   'id' | 'inputUrl' | 'normalizedUrl' | 'createdAt' | 'deviceProfile'
@@ -27,6 +30,28 @@ export function createPendingAnalysis(fields: NewAnalysisFields): Analysis {
   };
 }
 
+/** A run that failed or was declined does not replace a result that tells more. */
+export function shouldKeepStoredResult(analysis: Analysis, result: AnalysisResult): boolean {
+  if (analysis.status === 'pending') {
+    return false;
+  }
+  const hasDestination =
+    analysis.status === 'done' && analysis.destinationState !== 'not_requested';
+  const isIncomplete = result.status === 'failed' || result.destinationState === 'not_requested';
+  const hasGoneOffline = result.errorCode === 'offline' && analysis.errorCode !== 'offline';
+  return (hasDestination && isIncomplete) || hasGoneOffline;
+}
+
+/** Drops the oldest checks of the URLs that have left the chain. */
+function pruneEarlierChecks(analysis: Analysis): Analysis {
+  const chainUrls = getChainUrls(analysis);
+  const excessChecks = analysis.securityChecks
+    .filter(({ hopUrl }) => !chainUrls.includes(hopUrl))
+    .slice(0, -MAX_EARLIER_CHECK_COUNT);
+  const securityChecks = analysis.securityChecks.filter((check) => !excessChecks.includes(check));
+  return { ...analysis, securityChecks };
+}
+
 /** Replaces the trace of `analysis` with `result`, and keeps its identity, favourite and checks. */
 export function applyResult(
   analysis: Analysis,
@@ -36,7 +61,7 @@ export function applyResult(
   const { id, inputUrl, normalizedUrl, createdAt, isFavourite, securityChecks } = analysis;
   const hasDestinationChanged =
     analysis.destinationState !== 'not_requested' && analysis.finalUrl !== result.finalUrl;
-  return {
+  return pruneEarlierChecks({
     id,
     inputUrl,
     normalizedUrl,
@@ -47,7 +72,7 @@ export function applyResult(
     previousFinalUrl: hasDestinationChanged ? analysis.finalUrl : null,
     securityChecks,
     ...result,
-  };
+  });
 }
 
 /** Returns the URL at which the analysis ended, or its start URL if it has not run. */

@@ -1,3 +1,4 @@
+import { getStoredByteLength } from '../analysis/getStoredByteLength';
 import type { KeyValueStorage } from '../services';
 import { analysisSchema, type Analysis } from './analysisSchema';
 import { readRecords } from './readRecords';
@@ -6,6 +7,8 @@ import { serializeRecord } from './recordFormat';
 const KEY_PREFIX = 'analysis:';
 // SQLite on Android accepts at most 999 variables in one statement.
 const MAX_KEYS_PER_REMOVAL = 900;
+// Android writes a value over 2 MB without an error, and then cannot read it back.
+const MAX_RECORD_BYTE_LENGTH = 1_900_000;
 
 /** Keys sort by `createdAt`, so the history needs no index. */
 export function getAnalysisKey({ createdAt, id }: Pick<Analysis, 'createdAt' | 'id'>): string {
@@ -28,8 +31,13 @@ export function createAnalysisRepository(storage: KeyValueStorage) {
       return readRecords(storage, keys, analysisSchema);
     },
 
-    writeAnalysis(analysis: Analysis): Promise<void> {
-      return storage.setItem(getAnalysisKey(analysis), serializeRecord(analysis));
+    async writeAnalysis(analysis: Analysis): Promise<void> {
+      if (getStoredByteLength(analysis) > MAX_RECORD_BYTE_LENGTH) {
+        throw new Error(
+          `The analysis with id "${analysis.id}" exceeds ${MAX_RECORD_BYTE_LENGTH} bytes.`,
+        );
+      }
+      await storage.setItem(getAnalysisKey(analysis), serializeRecord(analysis));
     },
 
     async removeAnalyses(keys: string[]): Promise<void> {

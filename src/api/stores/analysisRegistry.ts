@@ -1,5 +1,6 @@
 import type { DeviceProfile } from '../analysis/deviceProfiles';
 import { createPendingAnalysis } from '../storage/analysisRecord';
+import { getAnalysisKey } from '../storage/analysisRepository';
 import type { Analysis } from '../storage/analysisSchema';
 import type { HistoryEntry } from '../storage/historyEntry';
 import {
@@ -62,6 +63,21 @@ export function createAnalysisRegistry(dependencies: AnalysisStoreDependencies) 
     }
     return storesById.get(id) ?? null;
   }
+
+  /** The store of a deleted analysis lives on, because a batch row can still open it. */
+  function markDeleted(keys: ReadonlySet<string>): void {
+    for (const store of storesById.values()) {
+      if (keys.has(getAnalysisKey(store.getState().analysis))) {
+        store.setState({ isInHistory: false, hasSaveFailed: false });
+      }
+    }
+  }
+
+  history.subscribe(({ lastRemovedKeys }, previousState) => {
+    if (lastRemovedKeys !== previousState.lastRemovedKeys) {
+      markDeleted(lastRemovedKeys);
+    }
+  });
 
   return { defaultDeviceProfile, getStore, createAnalysis, startAnalysis, loadStore };
 }

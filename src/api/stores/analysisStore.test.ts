@@ -1,5 +1,6 @@
 import { createTestStores } from '../../../test/createTestStores';
 import { failWith, neverRespond, redirectTo, servePage } from '../../../test/routes';
+import { createQueuedCheck } from '../security/securityChecks';
 import { getAnalysisKey } from '../storage/analysisRepository';
 
 const SHORT_URL = 'https://short.example/a';
@@ -22,6 +23,10 @@ async function createFinishedAnalysis(settings = {}) {
   return context;
 }
 
+function createChecks(urls) {
+  return urls.map((url) => createQueuedCheck({ hopUrl: url, submittedUrl: url, scanId: null }));
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 describe('a first run', () => {
@@ -42,9 +47,20 @@ describe('a first run', () => {
     expect(await readStoredAnalyses()).toEqual([]);
   });
 
-  it('is not written while saveHistory is off', async () => {
-    const { storage, getState } = await createFinishedAnalysis({ saveHistory: false });
+  it('has its result while saveHistory is off', async () => {
+    const { getState } = await createFinishedAnalysis({ saveHistory: false });
     expect(getState().analysis.title).toBe('Sale');
+  });
+
+  it('requests the host that a browser would for a link that was saved as written', async () => {
+    const { analyses, httpClient } = await createAnalysis();
+    const analysisId = analyses.createAnalysis('https://shop.example\\@short.example/a');
+    await analyses.getStore(analysisId).getState().runAnalysis();
+    expect(httpClient.requests[0].url).toBe('https://shop.example/@short.example/a');
+  });
+
+  it('is not written while saveHistory is off', async () => {
+    const { storage } = await createFinishedAnalysis({ saveHistory: false });
     expect(JSON.stringify([...storage.items])).not.toContain('example');
   });
 
@@ -164,9 +180,78 @@ describe('a re-analysis', () => {
     expect(await readStoredAnalyses()).toEqual([]);
   });
 
+  it('keeps the checks of its chain and the latest 10 of earlier destinations', async () => {
+    const { getState } = await createFinishedAnalysis();
+    const earlierUrls = Array.from({ length: 12 }, (_, index) => `${PAGE_URL}?visit=${index}`);
+    await getState().updateAnalysis({ securityChecks: createChecks([SHORT_URL, ...earlierUrls]) });
+    await getState().runAnalysis();
+    expect(getState().analysis.securityChecks).toEqual(
+      createChecks([SHORT_URL, ...earlierUrls.slice(2)]),
+    );
+  });
+
   it('supersedes a run that is still active', async () => {
     const { getState } = await createAnalysis();
     const runs = [getState().runAnalysis(), getState().runAnalysis({ deviceProfile: 'desktop' })];
     expect(await Promise.all(runs)).toEqual(['cancelled', 'finished']);
+  });
+});
+
+describe('an analysis that was deleted from the history', () => {
+  async function createDeletedAnalysis() {
+    const context = await createFinishedAnalysis();
+    context.deletion.getState().deleteEntry(getAnalysisKey(context.getState().analysis));
+    await jest.runAllTimersAsync();
+    return context;
+  }
+
+  it('reports that it is not in the history', async () => {
+    const { getState } = await createDeletedAnalysis();
+    expect(getState().isInHistory).toBe(false);
+  });
+
+  it.each(['runAnalysis', 'saveAnalysis'])('is stored again by %s', async (actionName) => {
+    const { getState, readStoredAnalyses } = await createDeletedAnalysis();
+    await getState()[actionName]();
+    expect(await readStoredAnalyses()).toMatchObject([{ title: 'Sale' }]);
+  });
+
+  it('is not stored again after saveHistory is turned off', async () => {
+    const { settings, getState, readStoredAnalyses } = await createDeletedAnalysis();
+    await settings.getState().changeSetting('saveHistory', false);
+    await getState().runAnalysis();
+    expect(await readStoredAnalyses()).toEqual([]);
+  });
+});
+
+describe('a pause', () => {
+  async function startPausingRun() {
+    const { routes, getState } = await createAnalysis();
+    routes[SHORT_URL] = redirectTo(ONE_TIME_URL);
+    void getState().runAnalysis();
+    return { getState, unregisterPrompt: getState().registerPausePrompt() };
+  }
+
+  it('is declined if its last prompt was unregistered', async () => {
+    const { getState, unregisterPrompt } = await startPausingRun();
+    unregisterPrompt();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getState().analysis.destinationState).toBe('not_requested');
+  });
+
+  it('waits for an answer if a prompt is registered again', async () => {
+    const { getState, unregisterPrompt } = await startPausingRun();
+    unregisterPrompt();
+    getState().registerPausePrompt();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getState().run.pausedRequest.url).toBe(ONE_TIME_URL);
+  });
+
+  it('waits for an answer while one of two prompts remains', async () => {
+    const { getState, unregisterPrompt } = await startPausingRun();
+    getState().registerPausePrompt();
+    unregisterPrompt();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(getState().run.pausedRequest.url).toBe(ONE_TIME_URL);
   });
 });

@@ -1,10 +1,13 @@
 import { createStore } from 'zustand/vanilla';
+import type { AnalysisOptions } from '../analysis/analysisOptions';
 import type { AnalysisResult, Hop, PausedRequest } from '../analysis/analysisResult';
 import { USER_AGENTS, type DeviceProfile } from '../analysis/deviceProfiles';
-import type { Services } from '../services';
-import { applyResult } from '../storage/analysisRecord';
+import type { Services, Unsubscribe } from '../services';
+import { applyResult, shouldKeepStoredResult } from '../storage/analysisRecord';
+import { getAnalysisKey } from '../storage/analysisRepository';
 import type { Analysis } from '../storage/analysisSchema';
-import { analyzeWhenOnline, type AnalyzeOptions } from './analyzeWhenOnline';
+import { normalizeUrl } from '../url/normalizeUrl';
+import { analyzeWhenOnline } from './analyzeWhenOnline';
 import type { HistoryStore } from './historyStore';
 import type { SettingsStore } from './settingsStore';
 
@@ -25,8 +28,11 @@ type Run =
 
 type RunOptions = {
   deviceProfile?: DeviceProfile;
-  scheduleHop?: AnalyzeOptions['scheduleHop'];
-  /** An unattended run declines every pause, and discards its result if the device is offline. */
+  scheduleHop?: AnalysisOptions['scheduleHop'];
+  /**
+   * An unattended run declines every pause, and discards its result if the device is offline. It
+   * does not call `allowWrite`, because it may have been queued before a deletion.
+   */
   isUnattended?: boolean;
 };
 
@@ -39,9 +45,14 @@ export type AnalysisState = {
   runAnalysis(options?: RunOptions): Promise<'finished' | 'cancelled' | 'offline'>;
   cancelRun(): void;
   answerPause(isApproved: boolean): void;
-  /** Declines the current and later pauses of the active run, so that it ends with no user. */
-  declinePauses(): void;
-  /** Applies `changes` and saves the analysis. */
+  /**
+   * Registers a screen that shows pauses. Unregistering the last one declines the current and later
+   * pauses of the active run, so that the run still ends and is saved.
+   */
+  registerPausePrompt(): Unsubscribe;
+  /** Lets later writes store the analysis again if it has been deleted from the history. */
+  allowWrite(): void;
+  /** Applies `changes` and saves the analysis, unless it has been deleted. */
   updateAnalysis(changes: Partial<Pick<Analysis, 'isFavourite' | 'securityChecks'>>): Promise<void>;
   /** Writes the analysis if it is in the history already or the saveHistory setting is on. */
   saveAnalysis(): Promise<void>;
@@ -53,18 +64,6 @@ export type AnalysisStoreDependencies = {
   history: HistoryStore;
 };
 
-/** A run that failed or was declined does not replace a result that tells more. */
-function shouldKeepStoredResult(analysis: Analysis, result: AnalysisResult): boolean {
-  if (analysis.status === 'pending') {
-    return false;
-  }
-  const hasDestination =
-    analysis.status === 'done' && analysis.destinationState !== 'not_requested';
-  const isIncomplete = result.status === 'failed' || result.destinationState === 'not_requested';
-  const hasGoneOffline = result.errorCode === 'offline' && analysis.errorCode !== 'offline';
-  return (hasDestination && isIncomplete) || hasGoneOffline;
-}
-
 /** Holds one analysis and its active run. The run is independent of any screen. */
 export function createAnalysisStore(
   initialState: Pick<AnalysisState, 'analysis' | 'isInHistory'>,
@@ -73,6 +72,7 @@ export function createAnalysisStore(
   let abortController: AbortController | null = null;
   let resolvePause: ((isApproved: boolean) => void) | null = null;
   let shouldDeclinePauses = false;
+  let pausePromptCount = 0;
 
   return createStore<AnalysisState>((set, get) => {
     function updateRun(getChanges: (run: ActiveRun) => Partial<ActiveRun>): void {
@@ -95,12 +95,14 @@ export function createAnalysisStore(
     /** Resolves with null if the run is cancelled. */
     async function traceLink(
       deviceProfile: DeviceProfile,
-      scheduleHop: RunOptions['scheduleHop'],
+      { scheduleHop, isUnattended }: RunOptions,
     ): Promise<AnalysisResult | null> {
       abortController = new AbortController();
       const { signal } = abortController;
       const { redirectLimit, timeoutSec } = settings.getState();
-      const currentUrl = get().analysis.normalizedUrl;
+      const { normalizedUrl } = get().analysis;
+      // The editor saves a link as it was written.
+      const currentUrl = normalizeUrl(normalizedUrl) ?? normalizedUrl;
       set({ run: { status: 'running', deviceProfile, hops: [], currentUrl, pausedRequest: null } });
 
       try {
@@ -111,7 +113,7 @@ export function createAnalysisStore(
           timeoutSec,
           signal,
           scheduleHop,
-          confirmRequest,
+          confirmRequest: isUnattended ? undefined : confirmRequest,
           onRequest: (url) => updateRun(() => ({ currentUrl: url })),
           onHop: (hop) => updateRun(({ hops }) => ({ hops: [...hops.slice(0, hop.index), hop] })),
         });
@@ -125,6 +127,19 @@ export function createAnalysisStore(
       }
     }
 
+    async function writeAnalysis(): Promise<void> {
+      if (!get().isInHistory && !settings.getState().saveHistory) {
+        set({ hasSaveFailed: false });
+        return;
+      }
+      try {
+        const isInHistory = await history.getState().writeAnalysis(get().analysis);
+        set({ isInHistory, hasSaveFailed: false });
+      } catch {
+        set({ hasSaveFailed: true });
+      }
+    }
+
     return {
       ...initialState,
       run: { status: 'idle' },
@@ -133,10 +148,13 @@ export function createAnalysisStore(
       async runAnalysis(options = {}) {
         const { deviceProfile = get().analysis.deviceProfile, isUnattended = false } = options;
         get().cancelRun();
-        shouldDeclinePauses = isUnattended;
+        shouldDeclinePauses = false;
+        if (!isUnattended) {
+          get().allowWrite();
+        }
         void settings.getState().changeSetting('hasSeenVisitNotice', true);
 
-        const result = await traceLink(deviceProfile, options.scheduleHop);
+        const result = await traceLink(deviceProfile, options);
         if (result === null) {
           return 'cancelled';
         }
@@ -155,7 +173,7 @@ export function createAnalysisStore(
           });
         } else {
           set({ analysis: applyResult(analysis, result, deviceProfile), run: { status: 'idle' } });
-          await get().saveAnalysis();
+          await writeAnalysis();
         }
         return 'finished';
       },
@@ -172,27 +190,28 @@ export function createAnalysisStore(
         updateRun(() => ({ pausedRequest: null }));
       },
 
-      declinePauses() {
-        shouldDeclinePauses = true;
-        get().answerPause(false);
+      registerPausePrompt() {
+        pausePromptCount += 1;
+        shouldDeclinePauses = false;
+        return () => {
+          pausePromptCount -= 1;
+          if (pausePromptCount === 0) {
+            shouldDeclinePauses = true;
+            get().answerPause(false);
+          }
+        };
       },
+
+      allowWrite: () => history.getState().allowWrite(getAnalysisKey(get().analysis)),
 
       updateAnalysis(changes) {
         set({ analysis: { ...get().analysis, ...changes } });
-        return get().saveAnalysis();
+        return writeAnalysis();
       },
 
-      async saveAnalysis() {
-        if (!get().isInHistory && !settings.getState().saveHistory) {
-          set({ hasSaveFailed: false });
-          return;
-        }
-        try {
-          const isInHistory = await history.getState().writeAnalysis(get().analysis);
-          set({ isInHistory, hasSaveFailed: false });
-        } catch {
-          set({ hasSaveFailed: true });
-        }
+      saveAnalysis() {
+        get().allowWrite();
+        return writeAnalysis();
       },
     };
   });

@@ -19,7 +19,7 @@ type ApiKeyState = {
   saveApiKey(apiKey: string): Promise<boolean>;
   /** Resolves with false if the keystore fails. */
   removeApiKey(): Promise<boolean>;
-  testApiKey(apiKey: string): Promise<ApiKeyTestResult>;
+  verifyApiKey(apiKey: string): Promise<ApiKeyTestResult>;
 };
 
 /** Tracks whether a key is saved. The key itself stays in the keystore and is read for each use. */
@@ -56,7 +56,7 @@ export function createApiKeyStore({ keystore, securityScanner, networkMonitor }:
 
       removeApiKey: () => writeKeystore(() => keystore.removeApiKey(), 'missing'),
 
-      async testApiKey(apiKey) {
+      async verifyApiKey(apiKey) {
         const { signal } = new AbortController();
         try {
           await runWhenOnline(networkMonitor, () =>

@@ -129,7 +129,10 @@ export function createBatchQueue(
   /** Replaces the queue with `stores`. */
   function startQueue(stores: AnalysisStore[], deviceProfile: DeviceProfile): void {
     stopQueue();
-    stores.forEach((store) => queuedProfiles.set(store, deviceProfile));
+    for (const store of stores) {
+      queuedProfiles.set(store, deviceProfile);
+      store.getState().allowWrite();
+    }
     subscriptions = [
       networkMonitor.subscribe(handleNetworkChange),
       appLifecycle.subscribe(handleLifecycleChange),

@@ -22,6 +22,10 @@ function createUrls(baseUrl, linkCount) {
   return Array.from({ length: linkCount }, (_, index) => `${baseUrl}?n=${index}`);
 }
 
+function selectDesktopProfile({ batch }) {
+  batch.getState().changeDraft({ deviceProfile: 'desktop' });
+}
+
 async function startBatch(urls, { beforeStart = undefined, ...options } = {}) {
   const routes = {
     [PAGE_URL]: servePage('Sale'),
@@ -79,10 +83,12 @@ describe('a batch', () => {
   });
 
   it("traces as the draft's device", async () => {
-    const { httpClient, getLink } = await startBatch([PAGE_URL], {
-      beforeStart: ({ batch }) => batch.getState().changeDraft({ deviceProfile: 'desktop' }),
-    });
+    const { httpClient } = await startBatch([PAGE_URL], { beforeStart: selectDesktopProfile });
     expect(httpClient.requests[0].headers['user-agent']).toBe(USER_AGENTS.desktop);
+  });
+
+  it("records the draft's device", async () => {
+    const { getLink } = await startBatch([PAGE_URL], { beforeStart: selectDesktopProfile });
     expect(getLink(0).analysis.deviceProfile).toBe('desktop');
   });
 
@@ -162,6 +168,25 @@ describe('retrying', () => {
     getState().runLinks('failed');
     await advanceTime();
     expect(await readStoredAnalyses()).toMatchObject([{ title: 'Back' }]);
+  });
+
+  it('saves the result of a link whose failure was deleted before the retry', async () => {
+    const { getState, deletion, routes, readStoredAnalyses } = await startBatch([FAILING_URL]);
+    await deletion.getState().clearHistory();
+    routes[FAILING_URL] = servePage('Back');
+    getState().runLinks('failed');
+    await advanceTime();
+    expect(await readStoredAnalyses()).toMatchObject([{ title: 'Back' }]);
+  });
+
+  it('does not bring back a link that is deleted while its retry is queued', async () => {
+    const { getState, deletion, device, readStoredAnalyses } = await startBatch([FAILING_URL]);
+    device.setOnline(false);
+    getState().runLinks('failed');
+    await deletion.getState().clearHistory();
+    device.setOnline(true);
+    await advanceTime(OFFLINE_RETRY_DELAY_MS);
+    expect(await readStoredAnalyses()).toEqual([]);
   });
 
   it('does not count a link as checked until its retry ends', async () => {
@@ -268,6 +293,18 @@ describe("an action on a link's own store", () => {
     getLink(0).cancelRun();
     await advanceTime();
     expect(getState()).toMatchObject({ status: 'idle', counts: { unchecked: 1 } });
+  });
+
+  it('does not make the batch wait at a pause by registering a prompt', async () => {
+    const { getState, getLink } = await startBatch([SLOW_URL], {
+      routes: {
+        [SLOW_URL]: () =>
+          new Promise((resolve) => setTimeout(resolve, 100, redirectTo(ONE_TIME_URL))),
+      },
+    });
+    getLink(0).registerPausePrompt();
+    await advanceTime(1000);
+    expect(getState().status).toBe('idle');
   });
 
   it('is not aborted when the batch is cancelled', async () => {

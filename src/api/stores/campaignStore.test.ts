@@ -1,7 +1,6 @@
 import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestStores } from '../../../test/createTestStores';
 import campaignsV1 from '../../../test/fixtures/campaignsV1.json';
-import { createStores } from './createStores';
 
 const TAGS = [{ key: 'utm_source', value: 'news' }];
 const NEWER_RECORD = '{"formatVersion":99,"data":[]}';
@@ -16,19 +15,19 @@ const savePreset = (name) => getCampaigns().savePreset({ name, tags: TAGS });
 const failOnce = (methodName) =>
   jest.spyOn(storage, methodName).mockRejectedValueOnce(new Error('Storage failure.'));
 
-function restartStores() {
-  stores = createStores(createTestServices({ services: { storage } }).services);
+async function restartStores() {
+  stores = await createTestStores({ services: { storage } });
 }
 
 async function reloadStores() {
-  restartStores();
+  await restartStores();
   await getCampaigns().loadCampaigns();
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
   storage = createMemoryStorage();
-  restartStores();
+  await restartStores();
 });
 
 describe('records of format 1', () => {
@@ -107,17 +106,27 @@ describe('presets', () => {
     expect(getPresetNames()).toEqual(['Mail']);
   });
 
-  it('does not list a preset whose write failed', async () => {
+  it('reports a failed write', async () => {
     failOnce('setItem');
     expect(await savePreset('Mail')).toBe('write_failed');
+  });
+
+  it('does not list a preset whose write failed', async () => {
+    failOnce('setItem');
+    await savePreset('Mail');
     expect(getPresetNames()).toEqual([]);
   });
 
-  it('keeps a preset whose deletion failed, and says so', async () => {
+  it('keeps a preset whose deletion failed', async () => {
     await savePreset('Mail');
     failOnce('removeMany');
     await getCampaigns().deletePreset(getCampaigns().presets[0].id);
     expect(getPresetNames()).toEqual(['Mail']);
+  });
+
+  it('reports a failed deletion', async () => {
+    failOnce('removeMany');
+    await getCampaigns().deletePreset('preset-1');
     expect(getSnackbarMessage()).toBe("Couldn't delete the preset");
   });
 
@@ -131,7 +140,7 @@ describe('presets', () => {
 describe('suggestions', () => {
   it('adds to stored suggestions that are not loaded yet', async () => {
     await getCampaigns().recordSuggestions(TAGS);
-    restartStores();
+    await restartStores();
     await getCampaigns().recordSuggestions([{ key: 'utm_source', value: 'ads' }]);
     await reloadStores();
     expect(getCampaigns().suggestions.map(({ value }) => value)).toEqual(['ads', 'news']);

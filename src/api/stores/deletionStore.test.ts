@@ -25,14 +25,23 @@ describe('deleteEntry', () => {
     await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
     expect(removeMany.mock.calls).toEqual([[[keys[0], keys[2]]]]);
   });
+});
 
-  it('shows the entry again, with a message, if the removal fails', async () => {
-    const { deletion, snackbar, storage } = await createTestStores({ analyses });
-    jest.spyOn(storage, 'removeMany').mockRejectedValue(new Error('SQLITE_IOERR'));
-    deletion.getState().deleteEntry(keys[0]);
+describe('a deletion whose removal fails', () => {
+  async function failDeletion() {
+    const context = await createTestStores({ analyses });
+    jest.spyOn(context.storage, 'removeMany').mockRejectedValue(new Error('SQLITE_IOERR'));
+    context.deletion.getState().deleteEntry(keys[0]);
     await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
-    expect(deletion.getState().hiddenKeys).toEqual([]);
-    expect(snackbar.getState().message).toMatch(/Couldn't delete/);
+    return context;
+  }
+
+  it('shows the entry again', async () => {
+    expect((await failDeletion()).deletion.getState().hiddenKeys).toEqual([]);
+  });
+
+  it('shows a message', async () => {
+    expect((await failDeletion()).snackbar.getState().message).toMatch(/Couldn't delete/);
   });
 });
 

@@ -38,6 +38,22 @@ describe('writeAnalysis', () => {
     expect(getEntryIds(history)).toEqual([newAnalysis.id, ...allIds.slice(0, 2)]);
   });
 
+  it('keeps the order for a new analysis that is older than the loaded entries', async () => {
+    const { history } = await createTestStores({
+      analyses: analyses.filter((analysis) => analysis !== analyses[80]),
+    });
+    await history.getState().loadEntries(5);
+    await history.getState().writeAnalysis(analyses[80]);
+    await history.getState().loadEntries(Infinity);
+    expect(getEntryIds(history)).toEqual(allIds);
+  });
+
+  it('rejects a record that Android could not read back', async () => {
+    const { history } = await createTestStores();
+    const oversizedAnalysis = { ...analyses[0], description: '語'.repeat(700_000) };
+    await expect(history.getState().writeAnalysis(oversizedAnalysis)).rejects.toThrow(/exceeds/);
+  });
+
   it('does not duplicate an analysis that is not loaded yet', async () => {
     const { history } = await createTestStores({ analyses });
     await history.getState().loadEntries(5);

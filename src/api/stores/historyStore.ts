@@ -16,12 +16,16 @@ type HistoryState = {
   /** 'partial' means that older entries remain to be loaded. */
   loadStatus: 'initial' | 'partial' | 'complete' | 'failed';
   unreadableCount: number;
+  /** The keys of the latest removal, by which the stores of open analyses learn of it. */
+  lastRemovedKeys: ReadonlySet<string>;
   /** Loads page by page until `entries` holds `entryCount` entries or the whole history. */
   loadEntries(entryCount: number): Promise<void>;
   /** Resolves with the readable analyses among one page of `keys`, in order. */
   readAnalyses(keys: string[]): Promise<Analysis[]>;
   /** Resolves with false if the user has deleted this analysis. Rejects if the write fails. */
   writeAnalysis(analysis: Analysis): Promise<boolean>;
+  /** Makes `writeAnalysis` accept a deleted `key` again. */
+  allowWrite(key: string): void;
   removeAnalyses(keys: string[]): Promise<void>;
   removeAllAnalyses(): Promise<void>;
 };
@@ -39,11 +43,17 @@ export function createHistoryStore(storage: KeyValueStorage) {
       return get().loadStatus !== 'complete' && get().entries.length < entryCount;
     }
 
-    function isUnloaded(key: string): boolean {
-      // The comparison with the newest unloaded key spares a new analysis the search.
-      return (
-        unloadedKeys === null || (key <= (unloadedKeys[0] ?? '') && unloadedKeys.includes(key))
-      );
+    /** An analysis that is older than the loaded entries is left for its page to load. */
+    function addEntry(analysis: Analysis): void {
+      if (unloadedKeys === null) {
+        return;
+      }
+      const key = getAnalysisKey(analysis);
+      if (key > (unloadedKeys[0] ?? '')) {
+        set({ entries: upsertEntry(get().entries, createHistoryEntry(analysis)) });
+      } else if (!unloadedKeys.includes(key)) {
+        unloadedKeys = [...unloadedKeys, key].sort().reverse();
+      }
     }
 
     async function loadPage(entryCount: number): Promise<void> {
@@ -64,13 +74,17 @@ export function createHistoryStore(storage: KeyValueStorage) {
       await repository.removeAnalyses(keys);
       keys.forEach((key) => removedKeys.add(key));
       unloadedKeys &&= unloadedKeys.filter((key) => !removedKeys.has(key));
-      set({ entries: get().entries.filter((entry) => !removedKeys.has(entry.key)) });
+      set({
+        entries: get().entries.filter((entry) => !removedKeys.has(entry.key)),
+        lastRemovedKeys: new Set(keys),
+      });
     }
 
     return {
       entries: [],
       loadStatus: 'initial',
       unreadableCount: 0,
+      lastRemovedKeys: new Set(),
 
       async loadEntries(entryCount) {
         try {
@@ -89,16 +103,17 @@ export function createHistoryStore(storage: KeyValueStorage) {
 
       writeAnalysis: (analysis) =>
         enqueue(async () => {
-          const key = getAnalysisKey(analysis);
-          if (removedKeys.has(key)) {
+          if (removedKeys.has(getAnalysisKey(analysis))) {
             return false;
           }
           await repository.writeAnalysis(analysis);
-          if (!isUnloaded(key)) {
-            set({ entries: upsertEntry(get().entries, createHistoryEntry(analysis)) });
-          }
+          addEntry(analysis);
           return true;
         }),
+
+      allowWrite(key) {
+        removedKeys.delete(key);
+      },
 
       removeAnalyses: (keys) => enqueue(() => removeKeys(keys)),
 

@@ -1,7 +1,6 @@
 import { createSampleAnalysis } from '../../../dev/samples/sampleAnalyses';
-import { createTestServices } from '../../../test/createTestServices';
+import { createTestStores } from '../../../test/createTestStores';
 import { CodedError } from '../CodedError';
-import { createStores } from './createStores';
 
 const HOP_URL = 'https://short.example/a';
 const FINAL_URL = 'https://shop.example/sale';
@@ -12,25 +11,23 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 /** Starts the stores as a launch of the app does, and opens the stored analysis. */
-async function launchStores(services) {
-  const stores = createStores(services);
-  await stores.settings.getState().loadSettings();
-  await stores.history.getState().loadEntries(1);
-  await stores.analyses.loadStore(stores.history.getState().entries[0]);
-  return { stores, ...stores.security.getState() };
+async function launchStores(apiKey, options) {
+  const context = await createTestStores(options);
+  context.device.state.apiKey = apiKey;
+  await context.history.getState().loadEntries(1);
+  await context.analyses.loadStore(context.history.getState().entries[0]);
+  return { ...context, ...context.security.getState() };
 }
 
 async function setUpCheck(apiKey, settings = {}) {
   const analyses = [createSampleAnalysis([HOP_URL, FINAL_URL], { id: ANALYSIS_ID })];
-  const standIns = createTestServices({ analyses, settings });
-  standIns.device.state.apiKey = apiKey;
+  const context = await launchStores(apiKey, { analyses, settings });
   return {
-    ...standIns,
-    ...(await launchStores(standIns.services)),
-    getReport: jest.spyOn(standIns.securityScanner, 'getReport'),
-    submitUrl: jest.spyOn(standIns.securityScanner, 'submitUrl'),
-    getScanReport: jest.spyOn(standIns.securityScanner, 'getScanReport'),
-    readStoredChecks: async () => (await standIns.readStoredAnalyses())[0].securityChecks,
+    ...context,
+    getReport: jest.spyOn(context.securityScanner, 'getReport'),
+    submitUrl: jest.spyOn(context.securityScanner, 'submitUrl'),
+    getScanReport: jest.spyOn(context.securityScanner, 'getScanReport'),
+    readStoredChecks: async () => (await context.readStoredAnalyses())[0].securityChecks,
   };
 }
 
@@ -117,16 +114,26 @@ describe('a URL with no report', () => {
     await runTimersUntilSettled(runCheck(CHECK_KEY));
     expect(submitUrl).toHaveBeenCalledTimes(1);
   });
+});
 
-  it('resumes its scan if the app was closed before the first poll', async () => {
-    const { runCheck, services, submitUrl, readStoredChecks } =
-      await setUpCheck('test-unknown-url');
-    void runCheck(CHECK_KEY);
+describe('a scan that is resumed after a restart of the app', () => {
+  async function resumeAfterRestart() {
+    const context = await setUpCheck('test-unknown-url');
+    void context.runCheck(CHECK_KEY);
     await jest.advanceTimersByTimeAsync(1000);
     jest.clearAllTimers();
 
-    await runTimersUntilSettled((await launchStores(services)).runCheck(CHECK_KEY));
-    expect(submitUrl).toHaveBeenCalledTimes(1);
+    const { runCheck } = await launchStores('test-unknown-url', { services: context.services });
+    await runTimersUntilSettled(runCheck(CHECK_KEY));
+    return context;
+  }
+
+  it('is not submitted again', async () => {
+    expect((await resumeAfterRestart()).submitUrl).toHaveBeenCalledTimes(1);
+  });
+
+  it('completes', async () => {
+    const { readStoredChecks } = await resumeAfterRestart();
     expect(await readStoredChecks()).toMatchObject([{ state: 'completed' }]);
   });
 });
@@ -195,20 +202,20 @@ describe('the lifetime of a check', () => {
   });
 
   it('does not restore a deleted analysis', async () => {
-    const { runCheck, stores, readStoredAnalyses } = await setUpCheck('test-unknown-url');
+    const { runCheck, deletion, readStoredAnalyses } = await setUpCheck('test-unknown-url');
     const pendingCheck = runCheck(CHECK_KEY);
-    await stores.deletion.getState().clearHistory();
+    await deletion.getState().clearHistory();
     await runTimersUntilSettled(pendingCheck);
     expect(await readStoredAnalyses()).toEqual([]);
   });
 
   it('writes nothing while saveHistory is off', async () => {
-    const { runCheck, stores, storage } = await setUpCheck('test-unknown-url', {
+    const { runCheck, analyses, storage } = await setUpCheck('test-unknown-url', {
       saveHistory: false,
     });
     const setItem = jest.spyOn(storage, 'setItem');
     await runTimersUntilSettled(
-      runCheck({ ...CHECK_KEY, analysisId: stores.analyses.createAnalysis(FINAL_URL) }),
+      runCheck({ ...CHECK_KEY, analysisId: analyses.createAnalysis(FINAL_URL) }),
     );
     expect(setItem).not.toHaveBeenCalled();
   });
@@ -225,7 +232,7 @@ describe('the lifetime of a check', () => {
 
   it.each([
     ['it is cancelled', ({ cancelCheck }) => cancelCheck(CHECK_KEY)],
-    ['the key is removed', ({ stores }) => stores.apiKey.getState().removeApiKey()],
+    ['the key is removed', ({ apiKey }) => apiKey.getState().removeApiKey()],
   ])('stops polling when %s', async (_cause, interruptCheck) => {
     const context = await setUpCheck('test-still-running');
     const pendingCheck = context.runCheck(CHECK_KEY);

@@ -15,9 +15,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const [selectedTab, setSelectedTab] = useState<TabName>('Summary');
   const [securityUrl, setSecurityUrl] = useState<string | null>(null);
   useOutcomeAnnouncement(store);
-
-  // Once the screen is closed nobody can answer a pause, and the run must still end and be saved.
-  useEffect(() => () => store.getState().declinePauses(), [store]);
+  useEffect(() => store.getState().registerPausePrompt(), [store]);
 
   function selectTab(tabName: TabName) {
     setSelectedTab(tabName);

@@ -27,7 +27,7 @@ function describeTestResult(result: ApiKeyTestResult, isUnsaved: boolean): Feedb
 }
 
 export function useApiKeyForm() {
-  const { readApiKey, saveApiKey, removeApiKey, testApiKey } = useStores().apiKey.getState();
+  const { readApiKey, saveApiKey, removeApiKey, verifyApiKey } = useStores().apiKey.getState();
   const showMessage = useShowMessage();
   const [text, setText] = useState('');
   const [feedback, setFeedback] = useState<Feedback>({ status: 'none' });
@@ -70,7 +70,7 @@ export function useApiKeyForm() {
     }
     Keyboard.dismiss();
     setFeedback({ status: 'testing' });
-    const result = await testApiKey(apiKey);
+    const result = await verifyApiKey(apiKey);
     if (revision === revisionRef.current) {
       setFeedback(describeTestResult(result, hasText));
     }
