@@ -9,9 +9,8 @@ import { USER_AGENTS } from './deviceProfiles';
 import type { HopResponse } from './hopResponse';
 import { readPage } from './page/readPage';
 import {
+  findClientRedirect,
   findHttpRedirect,
-  findPageRedirect,
-  findRefreshHeaderRedirect,
   findWrapperRedirect,
 } from './redirects/findRedirect';
 
@@ -58,13 +57,13 @@ async function requestWithHead(context: HopContext): Promise<HopResponse | null>
 
 async function requestWithGet(context: HopContext, deadline: Deadline): Promise<HopResponse> {
   const response = await deadline.race(sendRequest('GET', context, deadline.signal));
-  const headerRedirect = findHttpRedirect(response) ?? findRefreshHeaderRedirect(response);
-  if (headerRedirect !== null) {
-    return { ...response, redirect: headerRedirect, page: null };
+  const httpRedirect = findHttpRedirect(response);
+  if (httpRedirect !== null) {
+    return { ...response, redirect: httpRedirect, page: null };
   }
   const page = await readPage(context.url, response, deadline);
-  const pageRedirect = page === null ? null : findPageRedirect(page);
-  return { ...response, redirect: pageRedirect ?? findWrapperRedirect(context.url), page };
+  const redirect = findClientRedirect(response, page) ?? findWrapperRedirect(context.url);
+  return { ...response, redirect, page };
 }
 
 function requestWithinTimeout(context: HopContext): Promise<HopResponse> {

@@ -1,12 +1,11 @@
 import type { Handler } from 'htmlparser2';
 import { runInTimeSlice } from '../../runInTimeSlice';
 import { findScriptNavigation, type ScriptNavigation } from '../redirects/findScriptNavigation';
-import type { RedirectTarget } from '../redirects/resolveTarget';
 import { ContentDetector } from './ContentDetector';
 import { decodeAttribute, decodeText } from './decodeHtml';
 import { MetadataCollector, type PageMetadata } from './MetadataCollector';
 import { hasMetadataMarker, hasTitleMarker } from './metadataMarkers';
-import { RefreshCollector } from './RefreshCollector';
+import { RefreshCollector, type MetaRefresh } from './RefreshCollector';
 import { resolveHref } from './resolveHref';
 
 export type Page = {
@@ -15,7 +14,7 @@ export type Page = {
   metadata: PageMetadata;
   /** Whether the page is small and has no content of its own. */
   isMinimal: boolean;
-  refreshTarget: RedirectTarget | null;
+  metaRefresh: MetaRefresh | null;
   /** Null unless `isMinimal`. */
   scriptNavigation: ScriptNavigation | null;
   /** Whether the page is minimal and has one password field. A form to set a password has two. */
@@ -88,7 +87,7 @@ export class PageCollector implements Partial<Handler> {
       baseUrl: this.getBaseUrl(),
       metadata: await runInTimeSlice(() => this.metadata.buildMetadata(this.getBaseUrl())),
       isMinimal,
-      refreshTarget: this.refresh.selectTarget(summary),
+      metaRefresh: this.refresh.selectRefresh(summary),
       scriptNavigation: isMinimal ? await findScriptNavigation(this.scripts) : null,
       isPasswordForm: isMinimal && this.passwordFieldCount === 1,
     };

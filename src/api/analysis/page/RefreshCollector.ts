@@ -2,6 +2,8 @@ import { isNoScriptVersion, type PageSummary } from '../redirects/isNoScriptVers
 import { parseRefresh } from '../redirects/parseRefresh';
 import { resolveNavigation, type RedirectTarget } from '../redirects/resolveTarget';
 
+export type MetaRefresh = { target: RedirectTarget; delayMs: number };
+
 type TagContext = { url: string; baseUrl: string; isInsideNoscript: boolean };
 
 // Each one costs a URL parse, and a page has room for thousands.
@@ -9,36 +11,41 @@ const MAX_TAG_COUNT = 10;
 
 /** Keeps the first `<meta http-equiv="refresh">` target inside `<noscript>` and the first outside. */
 export class RefreshCollector {
-  private unconditionalTarget: RedirectTarget | null = null;
+  private unconditionalRefresh: MetaRefresh | null = null;
   private noscriptTarget: RedirectTarget | null = null;
   private tagCount = 0;
 
   addTag(content: string, context: TagContext): void {
     this.tagCount += 1;
-    const reference = this.tagCount > MAX_TAG_COUNT ? null : parseRefresh(content);
-    if (reference === null) {
+    const refresh = this.tagCount > MAX_TAG_COUNT ? null : parseRefresh(content);
+    if (refresh === null) {
       return;
     }
     if (context.isInsideNoscript) {
-      this.noscriptTarget ??= resolveNavigation(reference, context);
-    } else {
-      this.unconditionalTarget ??= resolveNavigation(reference, context);
+      this.noscriptTarget ??= resolveNavigation(refresh.reference, context);
+    } else if (this.unconditionalRefresh === null) {
+      const target = resolveNavigation(refresh.reference, context);
+      this.unconditionalRefresh = target && { target, delayMs: refresh.delayMs };
     }
   }
 
   hasUnconditionalTarget(): boolean {
-    return this.unconditionalTarget !== null;
+    return this.unconditionalRefresh !== null;
   }
 
   hasNoscriptTarget(): boolean {
     return this.noscriptTarget !== null;
   }
 
-  selectTarget(page: PageSummary): RedirectTarget | null {
-    if (this.unconditionalTarget !== null) {
-      return this.unconditionalTarget;
+  selectRefresh(page: PageSummary): MetaRefresh | null {
+    if (this.unconditionalRefresh !== null) {
+      return this.unconditionalRefresh;
     }
     const target = this.noscriptTarget;
-    return target === null || isNoScriptVersion(target.url, page) ? null : target;
+    if (target === null || isNoScriptVersion(target.url, page)) {
+      return null;
+    }
+    // In a browser this refresh is never due, so any other redirect precedes it.
+    return { target, delayMs: Infinity };
   }
 }

@@ -8,7 +8,8 @@ import {
 } from '../../../../test/analyzeRoutes';
 import { redirectTo, serveHtml, servePage } from '../../../../test/routes';
 
-const createRefreshTag = (url) => `<meta http-equiv="refresh" content="0; url=${url}">`;
+const createRefreshTag = (url, delaySec = 0) =>
+  `<meta http-equiv="refresh" content="${delaySec}; url=${url}">`;
 
 const REFRESH_TAG = createRefreshTag(TARGET_URL);
 const REDIRECT_SCRIPT = `<script>location.replace("${TARGET_URL}")</script>`;
@@ -198,7 +199,6 @@ describe('script redirects', () => {
       `${REDIRECT_SCRIPT}<p>${'&amp;'.repeat(199)}</p>`,
     ],
     ['a script on a page of exactly 16 KB', REDIRECT_SCRIPT.padEnd(16 * 1024)],
-    ['a script that a refresh contradicts', createRefreshTag('/decoy') + REDIRECT_SCRIPT],
   ])('follows %s', async (_name, html) => {
     expect(await analyzeHtml(html)).toMatchObject({
       finalUrl: TARGET_URL,
@@ -221,6 +221,40 @@ describe('script redirects', () => {
   it('reports a computed target as unresolved', async () => {
     const result = await analyzeHtml('<script>location = decode(payload)</script>');
     expect(result).toMatchObject({ finalUrl: START_URL, destinationState: 'unresolved_redirect' });
+  });
+});
+
+describe('redirects that disagree', () => {
+  const createTimerScript = (url) => `<script>setTimeout(() => location = "${url}", 2000)</script>`;
+
+  it.each([
+    ['a script before an immediate refresh', createRefreshTag('/other') + REDIRECT_SCRIPT],
+    [
+      'a load handler before an immediate refresh',
+      `${createRefreshTag('/other')}<body onload="location = '${TARGET_URL}'">`,
+    ],
+    ['a refresh before a later timer', REFRESH_TAG + createTimerScript('/other')],
+    [
+      'a timer before a later refresh',
+      createRefreshTag('/other', 5) + createTimerScript(TARGET_URL),
+    ],
+    [
+      'a timer before a refresh in <noscript>',
+      `<noscript>${createRefreshTag('/other')}</noscript>${createTimerScript(TARGET_URL)}`,
+    ],
+  ])('follows %s', async (_name, html) => {
+    expect((await analyzeHtml(html)).finalUrl).toBe(TARGET_URL);
+  });
+
+  it.each([
+    ['a script before an immediate Refresh header', REDIRECT_SCRIPT, '0; url=/other'],
+    ['a meta refresh before a later Refresh header', REFRESH_TAG, '5; url=/other'],
+    ['a Refresh header before a later timer', createTimerScript('/other'), `1; url=${TARGET_URL}`],
+  ])('follows %s', async (_name, html, refreshHeader) => {
+    const result = await analyzeRoutes({
+      [START_URL]: serveHtml(html, 200, { Refresh: refreshHeader }),
+    });
+    expect(result.finalUrl).toBe(TARGET_URL);
   });
 });
 

@@ -13,6 +13,7 @@ import {
 export type ScriptNavigation = {
   /** The literal URL reference, or null if the script computes it. */
   reference: string | null;
+  delayMs: number;
 };
 
 // Excludes the properties that scripts mostly read, such as `location.hostname`.
@@ -52,7 +53,7 @@ function getUnconditionalChildren(node: AnyNode): (AnyNode | null | undefined)[]
 
 /** Visits the code that runs on every load. `delayMs` is the time at which a node would run. */
 class NavigationVisitor {
-  readonly navigations: (ScriptNavigation & { delayMs: number })[] = [];
+  readonly navigations: ScriptNavigation[] = [];
   private readonly valuesByName = new Map<string, AnyNode | null | undefined>();
   private readonly visitedFunctions = new Set<AnyNode>();
   private blockDepth = 0;
@@ -173,7 +174,7 @@ function findNavigation(statements: AnyNode[]): ScriptNavigation | null {
     .filter(({ delayMs }) => delayMs === earliestDelayMs)
     .at(-1);
   return navigation !== undefined && navigation.delayMs <= MAX_REDIRECT_DELAY_MS
-    ? { reference: navigation.reference }
+    ? navigation
     : null;
 }
 

@@ -14,11 +14,11 @@ describe('parseRefresh', () => {
     '.5; url=/a',
     '10.9; url=/a',
   ])('reads the URL in "%s"', (value) => {
-    expect(parseRefresh(value)).toBe('/a');
+    expect(parseRefresh(value).reference).toBe('/a');
   });
 
   it('keeps semicolons and quotes inside an unquoted URL', () => {
-    expect(parseRefresh("0; url=/a;b?c='d'")).toBe("/a;b?c='d'");
+    expect(parseRefresh("0; url=/a;b?c='d'").reference).toBe("/a;b?c='d'");
   });
 
   it.each(['', '5', '0; url=', '11; url=/a', '-1; url=/a', 'url=/a', '5s; url=/a'])(
@@ -31,7 +31,7 @@ describe('parseRefresh', () => {
   it('returns null or a part of any value', () => {
     const unit = fc.constantFrom('0', '11', '.', ';', ',', ' ', 'url', '=', '"', "'", '/a', '\n');
     const property = fc.property(fc.string({ unit }), (value) => {
-      expect(value).toContain(parseRefresh(value) ?? '');
+      expect(value).toContain(parseRefresh(value)?.reference ?? '');
     });
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });

@@ -10,11 +10,11 @@ function removeQuotes(text: string): string {
 }
 
 /**
- * Returns the URL reference in a Refresh header or `<meta http-equiv="refresh">` value, parsed as
- * the HTML Standard's declarative refresh. Returns null if `value` is invalid, names no URL or
- * waits longer than `MAX_REDIRECT_DELAY_MS`.
+ * Parses a Refresh header or `<meta http-equiv="refresh">` value as the HTML Standard's declarative
+ * refresh. Returns null if `value` is invalid, names no URL or waits longer than
+ * `MAX_REDIRECT_DELAY_MS`.
  */
-export function parseRefresh(value: string): string | null {
+export function parseRefresh(value: string): { reference: string; delayMs: number } | null {
   const text = value.trim();
   const delay = DELAY.exec(text)?.[0] ?? '';
   const remainder = text.slice(delay.length);
@@ -23,5 +23,6 @@ export function parseRefresh(value: string): string | null {
   if (delay === '' || delayMs > MAX_REDIRECT_DELAY_MS || !SEPARATOR.test(remainder)) {
     return null;
   }
-  return removeQuotes(remainder.replace(SEPARATOR, '').replace(URL_LABEL, '')).trim() || null;
+  const reference = removeQuotes(remainder.replace(SEPARATOR, '').replace(URL_LABEL, '')).trim();
+  return reference === '' ? null : { reference, delayMs };
 }
