@@ -31,6 +31,7 @@ describe('downloads', () => {
     ['attachment', null],
     ['attachment; filename="a;b \\"c\\".html"', 'a;b "c".html'],
     ["attachment; filename=plain.txt; filename*=UTF-8''caf%C3%A9.txt", 'café.txt'],
+    ['attachment; filename="caf%C3%A9%2Eexe"', 'café.exe'],
     ['attachment; filename="../../setup.exe"', 'setup.exe'],
   ])('reads the file name in "%s"', async (disposition, expectedName) => {
     const { download } = await analyzeResponse(
@@ -49,6 +50,10 @@ describe('downloads', () => {
     [{ body: '%PDF-1.7' }, 'download'],
     [{ headers: { 'Content-Type': 'application/xhtml+xml' } }, 'reached'],
     [{ headers: { 'Content-Type': 'text/plain, text/html' } }, 'reached'],
+    [{ headers: { 'Content-Type': ['text/plain', 'text/html'] } }, 'reached'],
+    [{ headers: { 'Content-Type': 'charset=utf-8' }, body: '<title>Page</title>' }, 'reached'],
+    [{ headers: { 'Content-Type': '*/*' }, body: '<title>Page</title>' }, 'reached'],
+    [{ headers: { 'Content-Type': 'application/unknown' }, body: '%PDF-1.7' }, 'download'],
     [{ headers: { 'Content-Type': 'application/json' }, statusCode: 404 }, 'reached'],
   ])('classifies %j as %s', async (response, expectedState) => {
     expect((await analyzeResponse(response)).destinationState).toBe(expectedState);
