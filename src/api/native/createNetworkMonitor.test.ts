@@ -15,13 +15,13 @@ it('disables the reachability request before any other use', () => {
 });
 
 it.each([
-  [true, true],
-  [null, true],
-  [false, false],
-])('reports isConnected=%s as isOnline=%s', async (isConnected, expectedIsOnline) => {
-  NetInfo.refresh.mockResolvedValue({ isConnected, isInternetReachable: false });
+  ['wifi', true, true],
+  ['unknown', false, true],
+  ['none', false, false],
+])('reports type=%s, isConnected=%s as isOnline=%s', async (type, isConnected, expected) => {
+  NetInfo.refresh.mockResolvedValue({ type, isConnected, isInternetReachable: false });
 
-  expect(await createNetworkMonitor().isOnline()).toBe(expectedIsOnline);
+  expect(await createNetworkMonitor().isOnline()).toBe(expected);
 });
 
 it('does not report the same state twice in a row', () => {

@@ -1,9 +1,12 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../services';
 
-/** An unknown state counts as online, so that the request itself decides. */
-function isOnlineState({ isConnected }: NetInfoState): boolean {
-  return isConnected !== false;
+/**
+ * The type 'unknown' counts as online, so that the request itself decides. Android reports it, with
+ * `isConnected` false, until its first network callback and for a transport such as USB.
+ */
+function isOnlineState({ type, isConnected }: NetInfoState): boolean {
+  return type === 'unknown' || isConnected;
 }
 
 export function createNetworkMonitor(): NetworkMonitor {
