@@ -40,9 +40,12 @@ export function createAnalysisRepository(storage: KeyValueStorage) {
       await storage.setItem(getAnalysisKey(analysis), serializeRecord(analysis));
     },
 
-    async removeAnalyses(keys: string[]): Promise<void> {
+    /** Calls `onRemove` after each transaction, because a later one can fail. */
+    async removeAnalyses(keys: string[], onRemove: (keys: string[]) => void): Promise<void> {
       for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_REMOVAL) {
-        await storage.removeMany(keys.slice(offset, offset + MAX_KEYS_PER_REMOVAL));
+        const transactionKeys = keys.slice(offset, offset + MAX_KEYS_PER_REMOVAL);
+        await storage.removeMany(transactionKeys);
+        onRemove(transactionKeys);
       }
     },
   };

@@ -24,7 +24,7 @@ export function createStores(services: Services) {
     analyses,
     apiKey,
     campaigns,
-    deletion: createDeletionStore({ history, campaigns, snackbar }),
+    deletion: createDeletionStore({ services, history, campaigns, snackbar }),
     linkInput: createLinkInputStore(analyses, settings),
     security: createSecurityStore({ services, analyses, apiKey }),
     batch: createBatchStore({ services, analyses }),

@@ -25,6 +25,14 @@ describe('deleteEntry', () => {
     await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
     expect(removeMany.mock.calls).toEqual([[[keys[0], keys[2]]]]);
   });
+
+  it('removes the record at once if the app moves to the background', async () => {
+    const { deletion, device, readStoredAnalyses } = await createTestStores({ analyses });
+    deletion.getState().deleteEntry(keys[0]);
+    device.setInForeground(false);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await readStoredAnalyses()).toEqual(analyses.slice(1));
+  });
 });
 
 describe('a deletion whose removal fails', () => {
@@ -65,5 +73,19 @@ describe('clearHistory', () => {
     await deletion.getState().clearHistory();
     const batchSizes = removeMany.mock.calls.map(([batchKeys]) => batchKeys.length);
     expect(Math.max(...batchSizes)).toBe(900);
+  });
+
+  it('lists only the remaining records if its second statement fails', async () => {
+    const { deletion, history, storage } = await createTestStores({
+      analyses: createSampleHistory(1000),
+    });
+    await history.getState().loadEntries(Infinity);
+    const { removeMany } = storage;
+    jest
+      .spyOn(storage, 'removeMany')
+      .mockImplementationOnce(removeMany)
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await deletion.getState().clearHistory();
+    expect(history.getState().entries.map(({ key }) => key)).toEqual([...storage.items.keys()]);
   });
 });

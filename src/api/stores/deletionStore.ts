@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Services } from '../services';
 import type { CampaignStore } from './campaignStore';
 import type { HistoryStore } from './historyStore';
 import type { SnackbarStore } from './snackbarStore';
@@ -17,9 +18,14 @@ type DeletionState = {
   clearHistory(): Promise<void>;
 };
 
-type Dependencies = { history: HistoryStore; campaigns: CampaignStore; snackbar: SnackbarStore };
+type Dependencies = {
+  services: Services;
+  history: HistoryStore;
+  campaigns: CampaignStore;
+  snackbar: SnackbarStore;
+};
 
-export function createDeletionStore({ history, campaigns, snackbar }: Dependencies) {
+export function createDeletionStore({ services, history, campaigns, snackbar }: Dependencies) {
   let commitTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<DeletionState>((set, get) => {
@@ -44,6 +50,15 @@ export function createDeletionStore({ history, campaigns, snackbar }: Dependenci
       unhideKeys(keys);
     }
 
+    const commitDeletions = () => commitRemoval(history.getState().removeAnalyses);
+
+    // Timers stop in the background, where the system can end the app before `commitTimer` fires.
+    services.appLifecycle.subscribe((isInForeground) => {
+      if (!isInForeground && get().undoableKeys.length > 0) {
+        void commitDeletions();
+      }
+    });
+
     return {
       hiddenKeys: [],
       undoableKeys: [],
@@ -55,10 +70,7 @@ export function createDeletionStore({ history, campaigns, snackbar }: Dependenci
         }
         set({ hiddenKeys: [...hiddenKeys, key], undoableKeys: [...undoableKeys, key] });
         clearTimeout(commitTimer);
-        commitTimer = setTimeout(
-          () => commitRemoval(history.getState().removeAnalyses),
-          UNDO_PERIOD_MS,
-        );
+        commitTimer = setTimeout(commitDeletions, UNDO_PERIOD_MS);
       },
 
       undoDeletions: () => unhideKeys(endUndoPeriod()),

@@ -70,8 +70,7 @@ export function createHistoryStore(storage: KeyValueStorage) {
       });
     }
 
-    async function removeKeys(keys: string[]): Promise<void> {
-      await repository.removeAnalyses(keys);
+    function markRemoved(keys: string[]): void {
       keys.forEach((key) => removedKeys.add(key));
       unloadedKeys &&= unloadedKeys.filter((key) => !removedKeys.has(key));
       set({
@@ -115,11 +114,11 @@ export function createHistoryStore(storage: KeyValueStorage) {
         removedKeys.delete(key);
       },
 
-      removeAnalyses: (keys) => enqueue(() => removeKeys(keys)),
+      removeAnalyses: (keys) => enqueue(() => repository.removeAnalyses(keys, markRemoved)),
 
       removeAllAnalyses: () =>
         enqueue(async () => {
-          await removeKeys(await repository.listKeys());
+          await repository.removeAnalyses(await repository.listKeys(), markRemoved);
           unloadedKeys = [];
           set({ unreadableCount: 0, loadStatus: 'complete' });
         }),
