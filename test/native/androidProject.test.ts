@@ -117,6 +117,16 @@ describe('network and storage', () => {
     expect(application.attributes['android:usesCleartextTraffic']).toBe('true');
   });
 
+  it('removes the service through which ML Kit uploads usage metrics', () => {
+    expect(application.service).toContainEqual({
+      attributes: expect.objectContaining({
+        'android:name':
+          'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+        'tools:node': 'remove',
+      }),
+    });
+  });
+
   it('disables cloud backups', () => {
     expect(application.attributes['android:allowBackup']).toBe('false');
   });
@@ -138,6 +148,17 @@ describe('layout direction', () => {
       'tools:replace': 'android:supportsRtl',
     });
   });
+});
+
+describe('configuration changes', () => {
+  it.each(['fontScale', 'layoutDirection', 'locale', 'navigation', 'orientation', 'uiMode'])(
+    'does not recreate the main activity when %s changes',
+    (changeName) => {
+      const activity = application.activity.find((element) => getName(element) === '.MainActivity');
+
+      expect(activity.attributes['android:configChanges'].split('|')).toContain(changeName);
+    },
+  );
 });
 
 describe('intent filters', () => {

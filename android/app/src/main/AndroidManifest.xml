@@ -30,9 +30,10 @@
     android:usesCleartextTraffic="true"
     tools:replace="android:supportsRtl">
 
+    <!-- A recreated activity starts with new stores, and loses the batch and any unsaved edits. -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|fontScale|layoutDirection|locale|navigation"
       android:exported="true"
       android:launchMode="singleTask"
       android:theme="@style/Theme.App.SplashScreen"
@@ -67,5 +68,12 @@
         <data android:mimeType="text/plain" />
       </intent-filter>
     </activity>
+
+    <!-- ML Kit, which decodes QR codes, finds its backend for usage metrics through this service.
+         Without a backend, the transport library discards each event. -->
+    <service
+      android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+      tools:ignore="MissingClass"
+      tools:node="remove" />
   </application>
 </manifest>
