@@ -11,7 +11,7 @@ it.each([
   expect(findDevelopmentSources(['/index.ts', sourcePath])).toEqual([sourcePath]);
 });
 
-it.each(['/src/App.tsx', '/src/api/verifyApiKey.ts', '/node_modules/library/dev/index.js'])(
+it.each(['/src/App.tsx', '/src/api/testConnection.ts', '/node_modules/library/dev/index.js'])(
   'accepts %s',
   (sourcePath) => {
     expect(findDevelopmentSources(['/index.ts', sourcePath])).toEqual([]);

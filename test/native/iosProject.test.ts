@@ -184,14 +184,19 @@ describe('the share extension', () => {
     expect(listFileNames(sourcesPhase)).toContain(`${className}.swift`);
   });
 
-  it.each([
+  describe.each([
     ['ShareProtocol.swift', 'struct SharePayload'],
     ['Constants.swift', 'let SHARE_INTO_DEFAULTS_KEY'],
-  ])("compiles expo-sharing's %s, which declares %s", (fileName, declaration) => {
-    const sourcesPhase = findBuildPhase('LinkloupeShare', 'PBXSourcesBuildPhase');
+  ])("expo-sharing's %s", (fileName, declaration) => {
+    it('is compiled', () => {
+      const sourcesPhase = findBuildPhase('LinkloupeShare', 'PBXSourcesBuildPhase');
 
-    expect(listFileNames(sourcesPhase)).toContain(fileName);
-    expect(readText(`node_modules/expo-sharing/ios/shared/${fileName}`)).toContain(declaration);
+      expect(listFileNames(sourcesPhase)).toContain(fileName);
+    });
+
+    it(`declares ${declaration}`, () => {
+      expect(readText(`node_modules/expo-sharing/ios/shared/${fileName}`)).toContain(declaration);
+    });
   });
 
   it('has each Info.plist key that its source reads', () => {
