@@ -34,6 +34,8 @@ describe('findOneTimeLinkReason', () => {
   it.each([
     ['generic', '/reset-password?token=abc123'],
     ['generic', '/reset-password/abc123'],
+    ['generic', `/resetpassword.php?p=${TOKEN}`],
+    ['generic', `/password/reset?${TOKEN}`],
     ['ASP.NET', `/Account/ResetPassword?code=${TOKEN}`],
     ['Firebase', `/__/auth/action?mode=resetPassword&oobCode=${TOKEN}`],
     ['Supabase', `/auth/confirm?token_hash=${TOKEN}&type=recovery`],
@@ -55,6 +57,7 @@ describe('findOneTimeLinkReason', () => {
     ['generic', '/confirm?code=123456'],
     ['generic', '/verify/550e8400-eabc-fdda-a716-446655440000'],
     ['generic', `/verify-email?verificationId=${TOKEN}`],
+    ['generic', `/verify?email=a%40mail.example&v=${TOKEN}`],
     ['generic', `/invite?token=${TOKEN}`],
     ['Firebase', `/__/auth/action?mode=verifyEmail&oobCode=${TOKEN}`],
     ['Supabase', `/auth/v1/verify?token=${TOKEN}&type=signup`],
@@ -85,6 +88,7 @@ describe('findOneTimeLinkReason', () => {
     `/${TOKEN}/login`,
     `https://login.app.example/${TOKEN}/oauth2/authorize?id=123456`,
     '/forgot-password',
+    `/forgot-password?gclid=${TOKEN}`,
     '/reset-password/12345678-what-to-do-first',
   ])('ignores %s, which has no secret', (link) => {
     expect(findReason(link)).toBeNull();

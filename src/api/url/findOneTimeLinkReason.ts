@@ -1,7 +1,9 @@
+import { describeParam } from './describeParam';
 import { isUnsubscribeUrl } from './isUnsubscribeUrl';
 import { parseRoute, type Route } from './parseRoute';
 import type { ParsedUrl } from './parseUrl';
 import type { PauseReason } from './pauseReasons';
+import { splitPair, splitSearch } from './splitUrl';
 
 type OneTimeLinkReason = Exclude<PauseReason, 'local_address'>;
 type Param = Route['params'][number];
@@ -116,6 +118,24 @@ function matchPurpose(names: string[]): OneTimeLinkReason | null {
   return PURPOSE_RULES.find(({ pattern }) => pattern.test(purpose))?.reason ?? null;
 }
 
+function hasTokenInUnknownParam({ hostname, search }: ParsedUrl): boolean {
+  return splitSearch(search)
+    .map(splitPair)
+    .filter(({ rawKey }) => describeParam(rawKey, hostname) === null)
+    .some(({ rawKey, rawValue }) => isTokenShaped(rawValue || rawKey));
+}
+
+/**
+ * On a path such as "/reset-password", a token under any name is the secret. That is not so on a
+ * sign-in form, whose query holds state and client identifiers.
+ */
+function matchUnnamedSecret(url: ParsedUrl, { segments }: Route): OneTimeLinkReason | null {
+  const reason = matchPurpose(segments.slice(-1).map(({ name }) => name));
+  return reason !== null && reason !== 'sign_in_link' && hasTokenInUnknownParam(url)
+    ? reason
+    : null;
+}
+
 /**
  * Returns what a request for `url` may consume or trigger, or null for an ordinary link. A one-time
  * link has both a purpose and a secret, so "/login?next=/inbox" and "/file?token=1" are ordinary.
@@ -131,5 +151,9 @@ export function findOneTimeLinkReason(url: ParsedUrl): OneTimeLinkReason | null 
   }
 
   const route = parseRoute(url);
-  return matchPurpose(getPurposeNames(route)) ?? matchPurpose(getSubdomainNames(url, route));
+  return (
+    matchPurpose(getPurposeNames(route)) ??
+    matchPurpose(getSubdomainNames(url, route)) ??
+    matchUnnamedSecret(url, route)
+  );
 }
