@@ -108,6 +108,8 @@ describe('extractUrls', () => {
     ['https://a.example/?c={{ campaign.name }}', 'https://a.example/?c={{%20campaign.name%20}}'],
     ['"https:\\/\\/a.example\\/b"', 'https://a.example/b'],
     ['hxxps://www.bank.com[.]evil[.]example/a', 'https://www.bank.com.evil.example/a'],
+    ['hxxp[://]evil[.]example/a', 'http://evil.example/a'],
+    ['hxxp[:]//evil[.]example[:]8080/a', 'http://evil.example:8080/a'],
     [`here${LINK}`, LINK],
     [`https://${LINK}`, LINK],
     [`MECARD:N:Name;URL:${LINK};TEL:1;;`, LINK],

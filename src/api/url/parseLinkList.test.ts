@@ -108,6 +108,7 @@ describe('parseLinkList', () => {
       'HYPERLINK formulas',
       `=HYPERLINK("${FIRST_URL}","Spring")\n=HYPERLINK("${SECOND_URL}","Autumn")`,
     ],
+    ['JSON array syntax', JSON.stringify([FIRST_URL, SECOND_URL])],
     ['numbered lines', `1. ${FIRST_URL} - Spring, new\n2. ${SECOND_URL}`],
   ])('reads a table with %s', (_feature, text) => {
     expect(parseLinkList(text).urls).toEqual([FIRST_URL, SECOND_URL]);
@@ -117,6 +118,19 @@ describe('parseLinkList', () => {
     expect(parseLinkList('a.example/my file.pdf\t1').urls).toEqual([
       'https://a.example/my%20file.pdf',
     ]);
+  });
+
+  it.each(['Spring Sale 2027', 'Black Friday - last chance', 'Soldes été'])(
+    'keeps the whole campaign name %j at the end of a link',
+    (name) => {
+      const link = `${FIRST_URL}&utm_campaign=${name}`;
+      expect(parseLinkList(`${link}\t120`).urls).toEqual([encodeURI(link)]);
+    },
+  );
+
+  it('does not append a column that is aligned with spaces to a campaign name', () => {
+    const link = `${FIRST_URL}&utm_campaign=spring`;
+    expect(parseLinkList(`${link}   Newsletter 120`).urls).toEqual([link]);
   });
 
   it('reports each dropped duplicate with its line number', () => {

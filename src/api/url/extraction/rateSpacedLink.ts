@@ -15,6 +15,10 @@ const PATH_CONTINUATION = /\w\/(?:\D|$)/;
 const SEARCH_PARAMETER = /[?&](?:q|query|search|search_query|text)=/i;
 // A value whose words have the same letter case, as in "utm_campaign=spring sale".
 const MULTIWORD_VALUE = /=(?:[a-z]+(?: [a-z]+)+|[A-Z][a-z]+(?: [A-Z][a-z]+)+)$/;
+// A tag that a spreadsheet formula filled with a name, as in "utm_campaign=Spring sale 2027".
+const MULTIWORD_CAMPAIGN_TAG = new RegExp(
+  `^\\S*[?&]utm_(?:campaign|content|term)=[${SPACED_LETTERS}]+(?: [${SPACED_LETTERS}-]+)+$`,
+);
 const PLAIN_WORDS = new RegExp(`^[${SPACED_LETTERS}][${SPACED_LETTERS} _-]*$`);
 
 function containsLink(word: string): boolean {
@@ -60,7 +64,8 @@ export function rateSpacedLink(text: string): SpacedLinkLikelihood {
   }
   const [firstWord = '', ...otherWords] = text.split(/ +/);
   const isOpenEndedLink = findLinks(firstWord)[0] === firstWord && !/[.,;:!?]$/.test(firstWord);
-  return isOpenEndedLink && !otherWords.some(containsLink)
-    ? rateContinuation(firstWord, otherWords)
-    : 'excluded';
+  if (!isOpenEndedLink || otherWords.some(containsLink)) {
+    return 'excluded';
+  }
+  return MULTIWORD_CAMPAIGN_TAG.test(text) ? 'likely' : rateContinuation(firstWord, otherWords);
 }

@@ -15,8 +15,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/\\\//g, '/'],
   // Contact QR code: MECARD:N:Name;URL:url;
   [/;URL:([^\s;]+);/g, ' $1 '],
-  // Defanged links in security reports: hxxps://example[.]com
-  [/\[\.\]/g, '.'],
+  // Defanged links in security reports: hxxps[://]example[.]com
+  [/\[(\.|:|:\/\/)\]/g, '$1'],
   [/hxxp(?=s?:)/gi, 'http'],
 ];
 // Text without any of these matches no replacement.

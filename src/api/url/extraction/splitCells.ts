@@ -11,7 +11,8 @@ export type TableLayout = {
 
 const LINK_WITH_PATH = /^ *(?:https?:\/\/[^\s/?#]+|[^\s/?#]+\.[a-z]{2,})[/?#]\S*$/i;
 const NEXT_LINK = new RegExp(`^${LINK_START}`, 'i');
-const OUTER_QUOTES = /^"|"$/g;
+// A cell with an inner quote keeps all its quotes, because they show where its link ends.
+const TEXT_IN_OUTER_QUOTES = /^"?([^"]*)"?$/;
 const SINGLE_WORD = /^\S+$/;
 // As in ",_Texas", ";jsessionid=1", ",h_200/image.jpg" and ",00.html".
 const URL_SYNTAX = /^[_+][a-z]|^[^\s,;]*(?:\w=|%[\da-f]{2}|\/[a-z]{3}|\.html?\b)/i;
@@ -30,7 +31,7 @@ export function parseCells(line: string, delimiter: string): string[] {
   const quoteCount = line.split('"').length - 1;
   return errors.length === 0 && quoteCount % 2 === 0
     ? data.flat()
-    : line.split(delimiter).map((cell) => cell.replace(OUTER_QUOTES, ''));
+    : line.split(delimiter).map((cell) => cell.replace(TEXT_IN_OUTER_QUOTES, '$1'));
 }
 
 /** Returns the index after the last cell that is a fragment of the link in `cells[linkIndex]`. */
