@@ -114,6 +114,8 @@ describe('findUrlWarnings', () => {
       'paypal%2Ecom',
       'github.com\u2215archive\u2215',
       'p\u0430ypal.com',
+      'paypal\u2024com',
+      '\uff50aypal.\uff43om',
       'login:paypal.com',
     ])('detects the userinfo %s', (userinfo) => {
       expect(findCodes(`https://${userinfo}@shop.example`)).toEqual(['host_in_userinfo']);
@@ -224,6 +226,7 @@ describe('findUrlWarnings', () => {
       ['a near miss beside a sign-in label', 'login.vcloud.shop.example'],
       ['a library proxy', 'scholar.google.com.proxy.college.edu'],
       ["a translation of a brand's site", 'www-paypal-com.translate.goog'],
+      ["the AMP cache of a brand's site", 'news-yahoo-com.cdn.ampproject.org'],
       ['a German name', 'bücher.de'],
       ['a Russian name', 'пример.рф'],
       ['a Japanese name', '例え.jp'],

@@ -8,12 +8,12 @@ import type { UrlWarning } from './urlWarning';
 
 // Their registrants are vetted, and library proxies there put other sites' hosts in a subdomain.
 const RESTRICTED_SUFFIX = /^(?:edu|gov|mil|bank|(?:edu|gov|gob|gouv|go|ac|bank)\.[a-z]{2})$/;
-const TRANSLATION_PROXY_SUFFIX = '.translate.goog';
+const PROXY_SUFFIX = /\.(?:translate\.goog|cdn\.ampproject\.org)$/;
 
-/** Google Translate serves "my-shop.example" as "my--shop-example.translate.goog". */
-function decodeTranslatedHostname(hostname: string): string {
+/** Google Translate and the AMP cache serve "my-shop.example" under the label "my--shop-example". */
+function decodeProxiedHostname(hostname: string): string {
   return hostname
-    .slice(0, -TRANSLATION_PROXY_SUFFIX.length)
+    .replace(PROXY_SUFFIX, '')
     .replace(/--?/g, (hyphens) => (hyphens === '-' ? '.' : '-'));
 }
 
@@ -23,8 +23,8 @@ export function findBrandWarning(parsedDomain: ParsedDomain): UrlWarning | null 
   if (!hostname || !domain || !suffix || hostname.length > MAX_HOSTNAME_LENGTH) {
     return null;
   }
-  if (hostname.endsWith(TRANSLATION_PROXY_SUFFIX)) {
-    return findBrandWarning(parseDomain(decodeTranslatedHostname(hostname)));
+  if (PROXY_SUFFIX.test(hostname)) {
+    return findBrandWarning(parseDomain(decodeProxiedHostname(hostname)));
   }
   if (BRAND_DOMAINS.has(domain) || RESTRICTED_SUFFIX.test(suffix)) {
     return null;

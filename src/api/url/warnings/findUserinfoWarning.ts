@@ -22,6 +22,7 @@ export function findUserinfoWarning(url: ParsedUrl, domain: string): UrlWarning 
   // The domain of an e-mail address that serves as the user name is no decoy.
   const username = url.username.replace(EMAIL_ADDRESS, '$1');
   const decoyHostname = decodePercentEncoding(`${username}:${url.password}`)
+    .normalize('NFKC')
     .toLowerCase()
     .split(NON_HOSTNAME_CHARACTERS)
     .find(isHostname);
