@@ -140,6 +140,13 @@ describe('unwrapOneLayer', () => {
     expect(unwrapOneLayer(wrapWithProofpointV3(template, replacedText))?.url).toBe(expected);
   });
 
+  it('decodes Proofpoint v3 with percent-encoded delimiters', () => {
+    const url = wrapWithProofpointV3('https://a.example/*top', '#')
+      .replace(';', '%3B')
+      .replaceAll('!', '%21');
+    expect(unwrapOneLayer(url)?.url).toBe('https://a.example/#top');
+  });
+
   it('rejects Proofpoint v3 with fewer bytes than placeholders', () => {
     expect(unwrapOneLayer(wrapWithProofpointV3('https://a.example/**C', '#'))).toBeNull();
   });

@@ -10,7 +10,8 @@ export type TargetDecoder = (wrapper: UrlParts) => string;
 const PAIR_SEPARATOR = /&(?:amp;)*/;
 const SCHEMELESS_URL = /^[\w-]+\.[\w.-]+(?:[/?#]|$)/;
 const AMP_PATH = /^\/\w+\/(s\/)?(.*)$/s;
-const PROOFPOINT_V3_LINK = /^\/v3\/__(.+?)__;([\w=-]*)(?:!|$)/s;
+// Some mail clients percent-encode the ";" and "!".
+const PROOFPOINT_V3_LINK = /^\/v3\/__(.+?)__(?:;|%3B)([\w=-]*)(?:!|%21|$)/is;
 const PROOFPOINT_V3_PLACEHOLDER = /\*(?:\*[\w-])?/g;
 const PROOFPOINT_V3_PLACEHOLDER_SEQUENCE = /(?:\*(?:\*[\w-])?)+/g;
 const PROOFPOINT_V3_MIN_RUN_LENGTH = 2;
