@@ -5,12 +5,12 @@ import { describeCampaignHint, UTM_LABELS } from '../../api/messages/editorMessa
 import type { EditorState, EditorStore } from '../../api/stores/editorStore';
 import { findCampaignHints, UTM_KEYS, type UtmKey } from '../../api/url/campaignTags';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
 import { SecondaryText } from '../../components/SecondaryText';
 import { WrapRow } from '../../components/WrapRow';
 import { spacing, useAppTheme } from '../../theme';
-import { ActionChip } from './ActionChip';
 
 function selectPresentKeys({ draft }: EditorState): UtmKey[] {
   const keys = new Set(draft.editableUrl.params.map(({ key }) => key.trim()));
@@ -32,10 +32,10 @@ export function CampaignCard({ store }: { store: EditorStore }) {
         {UTM_KEYS.map((key) => {
           const isPresent = presentKeys.includes(key);
           return (
-            <ActionChip
+            <Chip
               key={key}
               label={UTM_LABELS[key]}
-              accessibilityLabel={`${isPresent ? 'Edit' : 'Add'} ${UTM_LABELS[key]} tag`}
+              aria-label={`${isPresent ? 'Edit' : 'Add'} ${UTM_LABELS[key]} tag`}
               icon={isPresent ? 'check' : 'plus'}
               tone={isPresent ? 'accent' : 'neutral'}
               onPress={() => store.getState().activateTag(key)}

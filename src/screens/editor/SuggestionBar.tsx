@@ -4,9 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 import type { EditorState, EditorStore } from '../../api/stores/editorStore';
 import { sanitizeText } from '../../api/text/sanitizeText';
 import { findSuggestedValues } from '../../api/url/tagSuggestions';
+import { Chip } from '../../components/Chip';
 import { spacing } from '../../theme';
 import { useStores } from '../AppContext';
-import { ActionChip } from './ActionChip';
 
 function selectRowWithActiveValue({ draft, activeField }: EditorState) {
   return activeField?.name === 'value'
@@ -38,10 +38,10 @@ export function SuggestionBar({ store }: { store: EditorStore }) {
       contentContainerStyle={styles.chips}
     >
       {values.map((value) => (
-        <ActionChip
+        <Chip
           key={value}
           label={sanitizeText(value)}
-          accessibilityLabel={`Use ${sanitizeText(value)}`}
+          aria-label={`Use ${sanitizeText(value)}`}
           icon="history"
           tone="accent"
           onPress={() => store.getState().changeRow(rowId, { value })}
