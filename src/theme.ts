@@ -5,6 +5,8 @@ import type { ColorScheme } from './api/services';
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { badge: 8, control: 12, card: 16 } as const;
 export const MIN_TARGET_SIZE = 48;
+/** Headings are large already. At a higher scale they would break inside a word. */
+export const MAX_HEADING_FONT_SCALE = 1.4;
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 export type Tone = 'success' | 'caution' | 'danger' | 'accent' | 'neutral';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useAppTheme } from '../theme';
+import { MAX_HEADING_FONT_SCALE, spacing, useAppTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { LogoMark } from './LogoMark';
 
@@ -32,7 +32,12 @@ export function Screen({ title, onBack, actions, children }: Props) {
             <LogoMark size={30} />
           </View>
         )}
-        <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

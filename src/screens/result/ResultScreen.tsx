@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { useStores } from '../AppContext';
 import type { ScreenProps } from '../navigation';
+import { FavouriteAction } from './FavouriteAction';
 import { ParametersTab } from './parameters/ParametersTab';
 import { RedirectsTab } from './redirects/RedirectsTab';
-import { ResultActions } from './ResultActions';
 import { SecurityTab } from './security/SecurityTab';
 import { SummaryTab } from './summary/SummaryTab';
 import { TabBar, type TabName } from './TabBar';
@@ -28,7 +28,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   }
 
   return (
-    <Screen title="Result" onBack={navigation.goBack} actions={<ResultActions store={store} />}>
+    <Screen title="Result" onBack={navigation.goBack} actions={<FavouriteAction store={store} />}>
       <TabBar selectedTab={selectedTab} onSelect={selectTab} />
       {selectedTab === 'Summary' && <SummaryTab store={store} />}
       {selectedTab === 'Redirects' && <RedirectsTab store={store} onOpenCheck={openCheck} />}

@@ -6,6 +6,7 @@ import { getChainUrls } from '../../../api/storage/analysisRecord';
 import type { Analysis } from '../../../api/storage/analysisSchema';
 import { getOutcome } from '../../../api/storage/outcome';
 import { formatCount } from '../../../api/text/formatCount';
+import { getDisplayDomain } from '../../../api/url/getDisplayDomain';
 import { splitAtDomain } from '../../../api/url/splitAtDomain';
 import { AssessmentNotice } from '../../../components/AssessmentNotice';
 import { Badge } from '../../../components/Badge';
@@ -15,7 +16,7 @@ import { OutcomeBadge } from '../../../components/OutcomeBadge';
 import { SecondaryText } from '../../../components/SecondaryText';
 import { StatusCodeBadge } from '../../../components/StatusCodeBadge';
 import { WrapRow } from '../../../components/WrapRow';
-import { spacing } from '../../../theme';
+import { MAX_HEADING_FONT_SCALE, spacing } from '../../../theme';
 import { PageDetails } from './PageDetails';
 
 type Props = { analysis: Analysis; assessment: Assessment; onAnalyze(): void };
@@ -28,7 +29,7 @@ function getHeadline(analysis: Analysis): string {
     return 'Another app';
   }
   const domains = getChainUrls(analysis).map((url) => splitAtDomain(url).domain);
-  return domains.filter(Boolean).at(-1) ?? '';
+  return getDisplayDomain(domains.filter(Boolean).at(-1) ?? '');
 }
 
 function TraceBadges({ analysis: { hops, hopCount } }: Pick<Props, 'analysis'>) {
@@ -64,6 +65,7 @@ export function DestinationCard({ analysis, assessment, onAnalyze }: Props) {
         <Text
           role="heading"
           selectable
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           variant={headline.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineMedium'}
           style={styles.headline}
         >

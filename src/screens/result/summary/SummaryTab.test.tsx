@@ -4,6 +4,7 @@ import { redirectTo, serveHtml, servePage } from '../../../../test/routes';
 
 const PAGE_URL = 'https://shop.example/sale';
 const TRAP_URL = 'https://paypal.com.account-check.example/a';
+const LONG_DESCRIPTION = 'Half price.'.repeat(40);
 
 async function analyzePage(url = PAGE_URL, route = servePage('Sale'), otherRoutes = {}) {
   const { device } = await renderApp({ routes: { [url]: route, ...otherRoutes } });
@@ -46,6 +47,22 @@ describe('the destination card', () => {
       <meta property="article:published_time" content="2026-11-03T23:30:00-08:00">`;
     await analyzePage(PAGE_URL, serveHtml(html));
     expect(screen.getByText('Coast Journal · By Science desk · 3 Nov 2026')).toBeOnTheScreen();
+  });
+
+  it('names an international domain as it is written', async () => {
+    await analyzePage('https://xn--bcher-kva.example/');
+    expect(screen.getByRole('heading', { name: 'bücher.example' })).toBeOnTheScreen();
+  });
+
+  it('collapses a long description', async () => {
+    await analyzePage(PAGE_URL, servePage('Sale', LONG_DESCRIPTION));
+    expect(screen.getByText(LONG_DESCRIPTION)).toHaveProp('numberOfLines', 3);
+  });
+
+  it('expands a long description on request', async () => {
+    await analyzePage(PAGE_URL, servePage('Sale', LONG_DESCRIPTION));
+    await pressButton('Show more');
+    expect(screen.getByText(LONG_DESCRIPTION)).not.toHaveProp('numberOfLines');
   });
 
   it('shows a title without its bidirectional override', async () => {

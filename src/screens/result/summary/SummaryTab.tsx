@@ -9,7 +9,7 @@ import { HopTimeline } from '../redirects/HopTimeline';
 import { RunStatus } from '../RunStatus';
 import { DestinationCard } from './DestinationCard';
 import { LinksCard } from './LinksCard';
-import { ReanalyzeRow } from './ReanalyzeRow';
+import { SummaryActions } from './SummaryActions';
 
 export function SummaryTab({ store }: { store: AnalysisStore }) {
   const { analysis, run, runAnalysis } = useStore(store);
@@ -45,7 +45,9 @@ export function SummaryTab({ store }: { store: AnalysisStore }) {
         />
       )}
       <LinksCard analysis={analysis} assessment={assessment} />
-      {analysis.status === 'done' && <ReanalyzeRow analysis={analysis} onReanalyze={runAnalysis} />}
+      {analysis.status !== 'pending' && (
+        <SummaryActions analysis={analysis} onReanalyze={runAnalysis} />
+      )}
     </ScreenScrollView>
   );
 }
