@@ -4,6 +4,8 @@ const MESSAGE_DURATION_MS = 3000;
 
 type SnackbarState = {
   message: string | null;
+  /** The height of the focused screen's footer, which a snackbar must not cover. */
+  footerHeight: number;
   showMessage(message: string): void;
 };
 
@@ -12,6 +14,7 @@ export function createSnackbarStore() {
 
   return createStore<SnackbarState>((set) => ({
     message: null,
+    footerHeight: 0,
 
     showMessage(message) {
       clearTimeout(hideTimer);

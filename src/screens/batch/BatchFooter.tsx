@@ -2,12 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useAppTheme } from '../../theme';
+import { useSnackbarOffset } from '../hooks/useSnackbarOffset';
 
 /** Keeps the main action in view below a list of any length. */
 export function BatchFooter({ children }: { children: ReactNode }) {
   const borderColor = useAppTheme().colors.outlineVariant;
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
-  return <View style={[styles.footer, { borderColor, paddingBottom }]}>{children}</View>;
+  const handleLayout = useSnackbarOffset();
+  return (
+    <View onLayout={handleLayout} style={[styles.footer, { borderColor, paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

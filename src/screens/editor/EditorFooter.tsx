@@ -9,6 +9,7 @@ import { SecondaryText } from '../../components/SecondaryText';
 import { WrapRow } from '../../components/WrapRow';
 import { spacing, useAppTheme } from '../../theme';
 import { useStores } from '../AppContext';
+import { useSnackbarOffset } from '../hooks/useSnackbarOffset';
 import { LivePreview } from './LivePreview';
 import { SuggestionBar } from './SuggestionBar';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -21,6 +22,7 @@ export function EditorFooter({ store, actions }: Props) {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   const isCompact = useIsKeyboardVisible();
+  const handleLayout = useSnackbarOffset();
   const isHistoryOn = useStore(useStores().settings, (state) => state.saveHistory);
   const hasValidBase = useStore(
     store,
@@ -44,7 +46,7 @@ export function EditorFooter({ store, actions }: Props) {
     />
   );
   return (
-    <View style={[styles.footer, surfaceStyle]}>
+    <View onLayout={handleLayout} style={[styles.footer, surfaceStyle]}>
       <SuggestionBar store={store} />
       <View style={styles.previewRow}>
         <View style={styles.preview}>

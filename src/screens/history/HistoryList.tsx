@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HistoryEntry, HistoryFilter } from '../../api/storage/historyEntry';
-import { spacing } from '../../theme';
+import { MIN_TARGET_SIZE, spacing } from '../../theme';
 import { useStores } from '../AppContext';
 import { useHistoryRowActions } from '../hooks/useHistoryRowActions';
 import { HistoryFooter } from './HistoryFooter';
@@ -14,6 +14,8 @@ type Props = { entries: HistoryEntry[]; filter: HistoryFilter; onEndReached(): v
 
 // By default FlashList keeps its position, which would leave a restored first row out of view.
 const SCROLL_ANCHORING = { disabled: true };
+// Lets the last row scroll above the Undo snackbar.
+const SNACKBAR_CLEARANCE = MIN_TARGET_SIZE + spacing.xl;
 
 function RowSeparator() {
   return <Divider />;
@@ -49,7 +51,7 @@ export function HistoryList({ entries, filter, onEndReached }: Props) {
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
+      contentContainerStyle={{ paddingBottom: bottom + SNACKBAR_CLEARANCE }}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryFilter } from '../../api/storage/historyEntry';
+import { ChoiceChips } from '../../components/ChoiceChips';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../navigation';
 import { HistoryExportStatus } from './HistoryExportStatus';
@@ -36,7 +36,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         <TextField
           label="Search history"
           isLabelHidden
-          placeholder="Search by link or title"
+          placeholder="Search link or title"
           icon="magnify"
           enterKeyHint="search"
           value={filter.query}

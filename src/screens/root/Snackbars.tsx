@@ -33,11 +33,11 @@ export function Snackbars() {
   const { snackbar, deletion } = useStores();
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
-  const { message } = useStore(snackbar);
+  const { message, footerHeight } = useStore(snackbar);
   const { undoableKeys, undoDeletions } = useStore(deletion);
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View testID="snackbars" style={[styles.container, { bottom: Math.max(bottom, footerHeight) }]}>
       {message !== null && <Snackbar message={message} />}
       {undoableKeys.length > 0 && (
         <Snackbar
