@@ -34,6 +34,8 @@ export function createBrowserServices(logEvent: (message: string) => void): Brow
         logEvent(`Shared file: ${fileName}`);
         downloadFile(fileName, content);
       },
+      // A download leaves no temporary file.
+      deleteCsvFile: () => undefined,
     },
   };
 }

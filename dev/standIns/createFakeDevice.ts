@@ -57,6 +57,7 @@ export function createFakeDevice(platform: Services['platform']) {
     shareSheet: {
       shareText: async (text) => void state.sharedTexts.push(text),
       shareCsvFile: async (fileName, content) => void state.sharedFiles.push({ fileName, content }),
+      deleteCsvFile: () => void state.sharedFiles.splice(0),
     },
     incomingTextSource: {
       subscribe(listener) {

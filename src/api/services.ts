@@ -103,6 +103,8 @@ export interface ShareSheet {
   shareText(text: string): Promise<void>;
   /** Writes `content` as UTF-8 to a temporary file named `fileName` and shares that file. */
   shareCsvFile(fileName: string, content: string): Promise<void>;
+  /** Deletes the temporary file of the latest `shareCsvFile`, if there is one. */
+  deleteCsvFile(): void;
 }
 
 /** For 'deep_link', `text` is the whole `linkloupe://` URL. Selected text arrives as 'share'. */

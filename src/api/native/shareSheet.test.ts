@@ -37,3 +37,10 @@ it('keeps only the latest export', async () => {
 
   expect([...mockFiles.keys()]).toEqual(['file:///cache/exports/second.csv']);
 });
+
+it('deletes the latest export on request', async () => {
+  await shareSheet.shareCsvFile('links.csv', 'a');
+  shareSheet.deleteCsvFile();
+
+  expect(mockFiles.size).toBe(0);
+});

@@ -3,17 +3,15 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { ShareSheet } from '../services';
 
-/**
- * Each export deletes the previous one. It cannot delete its own file, because on Android the
- * receiving app can still be reading it after the share sheet has closed.
- */
-function createEmptyExportDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'exports');
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function deleteCsvFile(): void {
+  const directory = getExportDirectory();
   if (directory.exists) {
     directory.delete();
   }
-  directory.create();
-  return directory;
 }
 
 export const shareSheet: ShareSheet = {
@@ -22,9 +20,16 @@ export const shareSheet: ShareSheet = {
   },
 
   async shareCsvFile(fileName, content) {
-    const file = new File(createEmptyExportDirectory(), fileName);
+    // An export deletes the previous file and not its own, because on Android the receiving app can
+    // still be reading it after the share sheet has closed.
+    deleteCsvFile();
+    const directory = getExportDirectory();
+    directory.create();
+    const file = new File(directory, fileName);
     file.create();
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+
+  deleteCsvFile,
 };

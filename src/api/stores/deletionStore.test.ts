@@ -61,6 +61,13 @@ describe('clearHistory', () => {
     expect([...storage.items]).toEqual([]);
   });
 
+  it('removes the latest CSV export', async () => {
+    const { deletion, device, services } = await createTestStores();
+    await services.shareSheet.shareCsvFile('links.csv', 'https://shop.example/');
+    await deletion.getState().clearHistory();
+    expect(device.state.sharedFiles).toEqual([]);
+  });
+
   it('keeps the settings', async () => {
     const { deletion, storage } = await createTestStores({ analyses, settings: { theme: 'dark' } });
     await deletion.getState().clearHistory();

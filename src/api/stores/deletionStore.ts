@@ -14,7 +14,7 @@ type DeletionState = {
   /** Hides the entry and restarts the undo period. */
   deleteEntry(key: string): void;
   undoDeletions(): void;
-  /** Also removes the tag suggestions, which are parts of earlier links. */
+  /** Also removes the tag suggestions and the latest export, which hold earlier links. */
   clearHistory(): Promise<void>;
 };
 
@@ -79,6 +79,7 @@ export function createDeletionStore({ services, history, campaigns, snackbar }: 
         commitRemoval(async () => {
           await history.getState().removeAllAnalyses();
           await campaigns.getState().clearSuggestions();
+          services.shareSheet.deleteCsvFile();
         }),
     };
   });
