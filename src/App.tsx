@@ -12,12 +12,15 @@ import { ThemeProvider } from './screens/root/ThemeProvider';
 
 export function App({ services }: { services: Services }) {
   const [context] = useState(() => ({ services, stores: createStores(services) }));
-  const { settings, linkInput } = context.stores;
+  const { settings, linkInput, batch } = context.stores;
   const areSettingsLoaded = useStore(settings, (state) => state.isLoaded);
 
   useEffect(() => {
     void settings.getState().loadSettings();
   }, [settings]);
+
+  // Android can recreate the activity in a live process. The old stores then have no screen.
+  useEffect(() => () => batch.getState().cancelBatch(), [batch]);
 
   // The launch screen covers this wait, so the first frame already has the chosen theme.
   if (!areSettingsLoaded) {

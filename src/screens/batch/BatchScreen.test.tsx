@@ -208,6 +208,12 @@ describe('the results', () => {
     expect(screen.getByText('2 of 2 checked')).toBeOnTheScreen();
   });
 
+  it('are no longer requested once the app is unmounted', async () => {
+    const { httpClient } = await checkLinks(SLOW_URL);
+    await emitEvent(screen.unmount);
+    expect(httpClient.requests[0].signal.aborted).toBe(true);
+  });
+
   it('are updated by "Retry failed"', async () => {
     const { routes } = await checkLinks(FAILING_URL);
     routes[FAILING_URL] = servePage('Back online');
