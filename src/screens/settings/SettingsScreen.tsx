@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { useStores } from '../AppContext';
 import type { ScreenProps } from '../navigation';
 import { ApiKeyCard } from './ApiKeyCard';
+import { PrivacyCard } from './PrivacyCard';
 import { Stepper } from './Stepper';
 
 const THEME_CHOICES = [
@@ -47,7 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
           <Stepper
             label="Request timeout"
-            description="Seconds to wait for each hop"
+            description="Seconds for each hop"
             range={TIMEOUT_SEC_RANGE}
             value={timeoutSec}
             onChange={(value) => changeSetting('timeoutSec', value)}
@@ -59,6 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onChange={(isOn) => changeSetting('saveHistory', isOn)}
           />
         </Card>
+        <PrivacyCard />
         <SecondaryText variant="bodySmall" style={styles.about}>
           Linkloupe {packageJson.version} · No accounts, no server
         </SecondaryText>
