@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'papaparse';
 import { startPreview } from './startPreview';
 
 // The first page load builds the bundle with an empty cache.
@@ -80,6 +82,35 @@ describe('the app in Chromium', () => {
     await app.getByText(/^Why spring tides/).click();
     await clickButton('Copy without trackers');
     expect(await readClipboard()).toBe('https://journal.example/science/spring-tides');
+  });
+
+  it('copies a link that was tagged in the editor', async () => {
+    await clickButton('Build link');
+    await app.getByLabel('Base URL').fill('https://shop.example/spring?q=red+shoes');
+    await clickButton('Add Source tag');
+    await app.getByLabel('Value of utm_source').fill('spring mail');
+    await clickButton('Copy');
+    expect(await readClipboard()).toBe(
+      'https://shop.example/spring?q=red+shoes&utm_source=spring%20mail',
+    );
+  });
+
+  it('exports the results of a pasted table as CSV', async () => {
+    await clickButton('Check many');
+    await app
+      .getByLabel('Links to check')
+      .fill('Mail\tshort.example/sale\nPoster\tshort.example/gone');
+    await clickButton('Check 2 links');
+    await app.getByText('2 of 2 checked').waitFor();
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      clickButton('Export CSV'),
+    ]);
+    const { data: rows } = parse(readFileSync(await download.path(), 'utf8'), {
+      header: true,
+      skipEmptyLines: true,
+    });
+    expect(rows.map((row) => row.Status)).toEqual(['200 Reached', '404 Broken link']);
   });
 
   it('deletes a history row with a swipe, without opening it', async () => {
