@@ -156,6 +156,7 @@ describe('sign-in pages', () => {
   it.each([
     ['https://b.example/docs/login', 'Log in with a passkey', 200],
     ['https://b.example/login-form-design', 'Login forms that work', 200],
+    ['https://b.example/2027/passkeys', 'Sign in with a passkey: how it works', 200],
     [LOGIN_URL, 'Not found', 404],
   ])('has reached %s, titled "%s", with status %i', async (url, title, statusCode) => {
     expect((await analyzeRedirectTo(url, serveArticle(title, statusCode))).destinationState).toBe(

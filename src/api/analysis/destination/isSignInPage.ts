@@ -12,7 +12,7 @@ const ARTICLE_PATH =
 
 const TITLE_SEPARATOR = / [-–—|·•‹»] |: /;
 const SIGN_IN_TITLES = [
-  /^(?:please )?(?:log|sign)[ -]?[io]n(?:$| required$| to | or | with )/i,
+  /^(?:please )?(?:log|sign)[ -]?[io]n(?:$| required$| to | or )/i,
   /^(?:anmelden|connexion|se connecter|iniciar sesión|fazer login|accedi|inloggen|logga in)$/i,
   /^(?:zaloguj się|giriş yap|войти|вход|ログイン|登录|登入|로그인|تسجيل الدخول)$/i,
 ];

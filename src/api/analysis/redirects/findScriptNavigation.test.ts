@@ -22,6 +22,7 @@ describe('findScriptNavigation', () => {
     '$(document).ready(function () { location = "/a" })',
     'location = "/b"; location = "/a"',
     'setTimeout(() => location = "/b", 500); location = "/a"',
+    'window.open("/a", "_self")',
   ])('reads the literal target of: %s', async (script) => {
     expect(await findScriptNavigation([script])).toMatchObject({ reference: '/a' });
   });
@@ -32,6 +33,8 @@ describe('findScriptNavigation', () => {
     'location.href = `/${path}`',
     'location.href += "/a"',
     'location.href = target',
+    'document.forms[0].submit()',
+    'onload = () => document.getElementById("next").submit()',
   ])('reports a computed target for: %s', async (script) => {
     expect(await findScriptNavigation([script])).toMatchObject({ reference: null });
   });
@@ -45,6 +48,9 @@ describe('findScriptNavigation', () => {
     'try { render() } catch (error) { location = "/a" }',
     'button.onclick = () => { location = "/a" }',
     'addEventListener("click", () => { location = "/a" })',
+    'button.onclick = () => form.submit()',
+    '$("form").submit(validate)',
+    'window.open("/a")',
     'function leave() { location = "/a" }',
     'setTimeout(() => { location = "/a" }, 15 * 60 * 1000)',
     '// location = "/a"',

@@ -11,15 +11,17 @@ import {
 } from './scriptSyntax';
 
 export type ScriptNavigation = {
-  /** The literal URL reference, or null if the script computes it. */
+  /** The literal URL reference, or null if the script computes it or submits a form. */
   reference: string | null;
   delayMs: number;
 };
 
 // Excludes the properties that scripts mostly read, such as `location.hostname`.
-const POSSIBLE_NAVIGATION = /location(?!\.(?:hash|host|origin|pathname|protocol|search))/;
+const POSSIBLE_NAVIGATION =
+  /location(?!\.(?:hash|host|origin|pathname|protocol|search))|\.submit\(|\bopen\(/;
 const LOCATION_PROPERTIES = ['location', 'location.href'];
 const LOCATION_METHODS = ['location.assign', 'location.replace'];
+const SAME_WINDOW_TARGETS = ['_self', '_top', '_parent'];
 const LOAD_HANDLER_PROPERTIES = ['onload', 'body.onload'];
 const LOAD_EVENT_TYPES = ['load', 'DOMContentLoaded', 'pageshow'];
 const JQUERY_READY_FUNCTIONS = ['$', 'jQuery', '$().ready', 'jQuery().ready'];
@@ -119,8 +121,12 @@ class NavigationVisitor {
     const path = getGlobalPath(call.callee);
     const [firstArgument, secondArgument] = call.arguments;
     const firstString = getStringLiteral(firstArgument);
-    if (LOCATION_METHODS.includes(path)) {
+    const isSameWindowOpen =
+      path === 'open' && SAME_WINDOW_TARGETS.includes(getStringLiteral(secondArgument) ?? '');
+    if (LOCATION_METHODS.includes(path) || isSameWindowOpen) {
       this.navigations.push({ reference: firstString, delayMs });
+    } else if (path.endsWith('.submit') && firstArgument === undefined) {
+      this.navigations.push({ reference: null, delayMs });
     } else if (path === 'setTimeout') {
       this.visitTimer(call, delayMs);
     } else if (path === 'addEventListener' && LOAD_EVENT_TYPES.includes(firstString ?? '')) {
