@@ -17,7 +17,7 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
   blocked: 'Check blocked',
   unresolved_redirect: 'May go further',
   not_requested: 'Needs your OK',
-  offline: "You're offline",
+  offline: 'No connection',
   timeout: 'Timed out',
   dns_error: 'Site not found',
   tls_error: 'Certificate problem',
@@ -26,6 +26,11 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
   too_many_redirects: 'Too many redirects',
   invalid_redirect: 'Invalid redirect',
 };
+
+/** The heading of a failure that can be retried now. A stored row or an export uses the label. */
+export function getFailureTitle(outcome: Outcome): string {
+  return outcome === 'offline' ? "You're offline" : OUTCOME_LABELS[outcome];
+}
 
 function describeDownload(download: Download | undefined): string {
   const size = typeof download?.byteLength === 'number' ? prettyBytes(download.byteLength) : null;

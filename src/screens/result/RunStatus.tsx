@@ -1,6 +1,6 @@
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { describeOutcome, OUTCOME_LABELS } from '../../api/messages/outcomeMessages';
+import { describeOutcome, getFailureTitle } from '../../api/messages/outcomeMessages';
 import { getOutcome } from '../../api/storage/outcome';
 import type { AnalysisStore } from '../../api/stores/analysisStore';
 import { Button } from '../../components/Button';
@@ -39,7 +39,7 @@ export function RunStatus({ store }: { store: AnalysisStore }) {
       {result.status === 'failed' && (
         <Notice
           {...OUTCOME_STYLES[outcome]}
-          title={OUTCOME_LABELS[outcome]}
+          title={getFailureTitle(outcome)}
           message={describeOutcome(result)}
           actions={
             <Button label="Retry" icon="refresh" onPress={() => runAnalysis({ deviceProfile })} />
