@@ -10,7 +10,7 @@ import { resolveRoute, type LoggedRequest, type Routes } from './routes';
 // Carries the origin that the client asked for, since every connection goes to loopback.
 const ORIGIN_HEADER = 'x-scripted-origin';
 
-export type ScriptedServer = {
+type ScriptedServer = {
   /** The server's own origin, as in "http://127.0.0.1:41234". Routes can use it too. */
   origin: string;
   /** The phone's adapter over Node's fetch. It sends every host name, http or https, here. */

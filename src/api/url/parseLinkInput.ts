@@ -15,7 +15,7 @@ export const MAX_UNNORMALIZED_LINK_COUNT = 4000;
 export type LinkInputErrorCode =
   'invalid_url' | 'url_too_long' | 'text_too_long' | 'too_many_links';
 
-export type LinkInput =
+type LinkInput =
   | {
       status: 'valid';
       urls: [string, ...string[]];

@@ -1,7 +1,7 @@
 import { getRegistrableDomain } from './parseDomain';
 import { splitUrl } from './splitUrl';
 
-export type DomainSplit = {
+type DomainSplit = {
   /** The scheme and the slashes after it. */
   scheme: string;
   /** Userinfo with its "@". */

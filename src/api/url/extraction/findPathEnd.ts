@@ -50,8 +50,8 @@ const PATH_GRAMMAR_WITHOUT_UNSPACED_LETTERS = new PathPatternBuilder(
   LINK_DELIMITERS + SYMBOLS + UNSPACED_LETTERS,
 );
 const PATH_START = /[/?#]/y;
-// Most paths reach the end of their word without a character that the grammar has to decide on.
-const PLAIN_PATH = /[\w/?#%&=+~.-]+(?=\)?[.,]?$)/y;
+// Most paths reach a delimiter or the end of their word with no character that needs the grammar.
+const PLAIN_PATH = new RegExp(`[\\w/?#%&=+~.-]+(?=\\)?[.,]?(?:$|[${LINK_DELIMITERS}]))`, 'y');
 // The path continues after a separator, as in "/wiki/東京", unless the particle を follows,
 // with which no Japanese word starts.
 const UNSPACED_SEGMENT = new RegExp(`(?<=[/?#=&+:_-])[("]?(?!を)[${UNSPACED_LETTERS}]`, 'y');

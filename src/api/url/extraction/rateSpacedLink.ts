@@ -3,7 +3,7 @@ import { findLinks } from './findLinks';
 import { SPACED_LETTERS } from './patternFragments';
 
 /** How likely it is that the spaces in a text are inside one link. */
-export type SpacedLinkLikelihood = 'certain' | 'likely' | 'unlikely' | 'excluded';
+type SpacedLinkLikelihood = 'certain' | 'likely' | 'unlikely' | 'excluded';
 
 const MAX_AMBIGUOUS_WORD_COUNT = 2;
 

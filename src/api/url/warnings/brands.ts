@@ -1,4 +1,4 @@
-export type Brand = {
+type Brand = {
   /**
    * Registrable domains that the brand owns, the best known first. Hosts under them raise no
    * warning, so a domain whose subdomains belong to customers (sharepoint.com) is not listed.
