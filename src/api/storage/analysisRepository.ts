@@ -1,4 +1,3 @@
-import { getStoredByteLength } from '../analysis/getStoredByteLength';
 import type { KeyValueStorage } from '../services';
 import { analysisSchema, type Analysis } from './analysisSchema';
 import { readRecords } from './readRecords';
@@ -32,12 +31,13 @@ export function createAnalysisRepository(storage: KeyValueStorage) {
     },
 
     async writeAnalysis(analysis: Analysis): Promise<void> {
-      if (getStoredByteLength(analysis) > MAX_RECORD_BYTE_LENGTH) {
+      const record = serializeRecord(analysis);
+      if (new TextEncoder().encode(record).length > MAX_RECORD_BYTE_LENGTH) {
         throw new Error(
           `The analysis with id "${analysis.id}" exceeds ${MAX_RECORD_BYTE_LENGTH} bytes.`,
         );
       }
-      await storage.setItem(getAnalysisKey(analysis), serializeRecord(analysis));
+      await storage.setItem(getAnalysisKey(analysis), record);
     },
 
     /** Calls `onRemove` after each transaction, because a later one can fail. */
