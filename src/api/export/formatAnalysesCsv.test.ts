@@ -1,6 +1,7 @@
 import { parse } from 'papaparse';
 import { createSampleAnalysis } from '../../../dev/samples/sampleAnalyses';
 import { createPendingAnalysis } from '../storage/analysisRecord';
+import { buildFailedResult } from '../analysis/buildResult';
 import { formatAnalysesCsv } from './formatAnalysesCsv';
 
 const INPUT_URL = 'https://short.example/a?utm_source=ads&utm_medium=paid';
@@ -125,6 +126,11 @@ it('escapes the formula after a semicolon in a URL', () => {
 it("encodes a line break in a lost tag's key", () => {
   const analysis = createSampleAnalysis(['https://a.io/?utm_%0A%3DA1=x', FINAL_URL]);
   expect(exportRow(analysis)['Tags lost']).toBe('utm_%0A=A1');
+});
+
+it('labels an offline failure "No connection"', () => {
+  const analysis = createAnalysis(buildFailedResult([], INPUT_URL, 'offline'));
+  expect(exportRow(analysis).Status).toBe('No connection');
 });
 
 it('quotes a cell with a semicolon', () => {

@@ -15,13 +15,14 @@ type ExportedAnalysis = Omit<Analysis, 'securityChecks'> & {
 
 type Column = { header: string; formatCell(analysis: Analysis, summary: LinkSummary): string };
 
+const FORMULA_CHARACTER = '[=+\\-@＝＋－＠]';
 // papaparse's default pattern misses multi-line cells, leading whitespace and full-width signs.
-const FORMULA_PREFIX = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+const FORMULA_PREFIX = new RegExp(`^(?:[\\t\\r]|\\s*${FORMULA_CHARACTER})`);
 // An import can split an unquoted cell at these too, and the second part could be a formula.
 const OTHER_DELIMITERS = /[;\t]/;
 // Excel splits at ";" in locales with a decimal comma, even inside the quotes of a later cell. Text
 // after "; " stays text there, and no formula starts with the "-)" of an emoticon.
-const SEMICOLON_BEFORE_FORMULA = /;(?!-\))(?="*[=+\-@＝＋－＠])/g;
+const SEMICOLON_BEFORE_FORMULA = new RegExp(`;(?!-\\))(?="*${FORMULA_CHARACTER})`, 'g');
 // A cell in Excel holds 32,767 characters.
 const MAX_CELL_LENGTH = 32_000;
 
