@@ -84,6 +84,15 @@ describe('Re-analyze', () => {
     expect(screen.getByText(PAGE_URL)).toBeOnTheScreen();
   });
 
+  it('announces a failure with the heading that it shows', async () => {
+    const { device } = await analyzeRedirect();
+    device.setOnline(false);
+    await pressButton('Re-analyze');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Analysis failed. You're offline.",
+    );
+  });
+
   it('shows a failure above the stored result', async () => {
     const { device } = await analyzeRedirect();
     device.setOnline(false);

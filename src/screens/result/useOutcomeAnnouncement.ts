@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { RISK_LEVEL_LABELS } from '../../api/messages/assessmentMessages';
-import { OUTCOME_LABELS } from '../../api/messages/outcomeMessages';
+import { getFailureTitle, OUTCOME_LABELS } from '../../api/messages/outcomeMessages';
 import { assessAnalysis } from '../../api/security/assessment';
 import { getLastUrl } from '../../api/storage/analysisRecord';
 import { getOutcome } from '../../api/storage/outcome';
@@ -10,15 +10,15 @@ import { splitAtDomain } from '../../api/url/splitAtDomain';
 
 function describeEndedRun({ analysis, run }: AnalysisState, previousState: AnalysisState): string {
   if (run.status === 'failed') {
-    return `Analysis failed. ${OUTCOME_LABELS[getOutcome(run.result)]}.`;
+    return `Analysis failed. ${getFailureTitle(getOutcome(run.result))}.`;
   }
   if (analysis === previousState.analysis) {
     return 'Analysis cancelled.';
   }
-  const outcomeLabel = OUTCOME_LABELS[getOutcome(analysis)];
   if (analysis.status === 'failed') {
-    return `Analysis failed. ${outcomeLabel}.`;
+    return `Analysis failed. ${getFailureTitle(getOutcome(analysis))}.`;
   }
+  const outcomeLabel = OUTCOME_LABELS[getOutcome(analysis)];
   const destination = [outcomeLabel, splitAtDomain(getLastUrl(analysis)).domain].filter(Boolean);
   const riskLabel = RISK_LEVEL_LABELS[assessAnalysis(analysis).riskLevel];
   return `Analysis finished. ${destination.join(': ')}. ${riskLabel}.`;
