@@ -64,7 +64,7 @@ export function createAnalysisRegistry(dependencies: AnalysisStoreDependencies) 
     return storesById.get(id) ?? null;
   }
 
-  /** The store of a deleted analysis lives on, because a batch row can still open it. */
+  /** The store of a deleted analysis stays registered, because a batch row can still open it. */
   function markDeleted(keys: ReadonlySet<string>): void {
     for (const store of storesById.values()) {
       if (keys.has(getAnalysisKey(store.getState().analysis))) {

@@ -16,7 +16,7 @@ describe('getDisplayDomain', () => {
     ['a symbol', 'i❤.example'],
     ["an accent in a brand's name", 'paypäl.com'],
   ])('keeps the punycode of a domain with %s', (_description, domain) => {
-    expect(getDisplayDomain(toASCII(domain))).toMatch(/^xn--/);
+    expect(getDisplayDomain(toASCII(domain))).toBe(toASCII(domain));
   });
 
   it('keeps invalid punycode', () => {

@@ -11,7 +11,7 @@ import { SecondaryText } from '../../../components/SecondaryText';
 import { spacing } from '../../../theme';
 import { useClipboard } from '../../hooks/useClipboard';
 
-// A longer title and description are collapsed, so that the URLs and actions stay within reach.
+// Above this combined length, the title and description would push the actions off the screen.
 const MAX_UNCOLLAPSED_LENGTH = 300;
 const COLLAPSED_LINE_COUNT = 3;
 
